@@ -1,0 +1,2 @@
+import "./src/i18n/pluralRules";
+import "expo-router/entry";

@@ -1,0 +1,13 @@
+const { withGradleProperties } = require("expo/config-plugins");
+
+const key = "AsyncStorage_db_size_in_MB";
+
+// Android caps AsyncStorage at 6 MB, which a crew of 60 fills in under three years.
+module.exports = config =>
+  withGradleProperties(config, mod => {
+    mod.modResults = [
+      ...mod.modResults.filter(item => item.key !== key),
+      { type: "property", key, value: "512" },
+    ];
+    return mod;
+  });
