@@ -1,0 +1,2 @@
+/** Browsers have only a coarse vibration, which is worse than none. */
+export function buzz(): void {}

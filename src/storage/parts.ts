@@ -1,0 +1,85 @@
+import { pause } from "@/lib/time/pause";
+
+// Android cannot read back a value over about 2 MB. At three bytes a character these stay under
+// 500 KB, and the gap between the two lets a full part's records grow without splitting it.
+const FILL_TO = 140_000;
+const SPLIT_OVER = 160_000;
+
+/** No record is shorter than this, so a longer list needs splitting without being measured. */
+const MOST_RECORDS = SPLIT_OVER / 80;
+
+export interface StoredRecord {
+  readonly id?: string;
+}
+
+export interface Part {
+  readonly key: string;
+  readonly records: readonly StoredRecord[];
+}
+
+/** A part that has yet to be written. */
+export interface Draft {
+  readonly json: string;
+  readonly records: readonly StoredRecord[];
+}
+
+export function isDraft(part: Part | Draft): part is Draft {
+  return "json" in part;
+}
+
+export async function draftParts(records: readonly StoredRecord[]): Promise<Draft[]> {
+  if (records.length === 0) return [];
+  if (records.length <= MOST_RECORDS) {
+    const json = JSON.stringify(records);
+    if (json.length <= SPLIT_OVER) return [{ json, records }];
+  }
+  const drafts: Draft[] = [];
+  for (let next = 0; next < records.length;) {
+    const first = next;
+    const texts: string[] = [];
+    for (let length = 0; next < records.length && length < FILL_TO; next += 1) {
+      const text = JSON.stringify(records[next]);
+      texts.push(text);
+      length += text.length + 1;
+    }
+    drafts.push({ json: `[${texts.join(",")}]`, records: records.slice(first, next) });
+    if (drafts.length % 4 === 0) await pause();
+  }
+  return drafts;
+}
+
+export interface Edit {
+  /** Stored records by id, each with its new value, or null to remove it. */
+  readonly replace: ReadonlyMap<string, StoredRecord | null>;
+  readonly append: readonly StoredRecord[];
+}
+
+/** A record stays in its part and new ones go last, so only the parts it touched become drafts. */
+export async function editParts(
+  parts: readonly Part[],
+  { replace, append }: Edit
+): Promise<(Part | Draft)[]> {
+  const edited = new Map<number, StoredRecord[]>();
+  let unfound = replace.size;
+  // Newest first: today's records are found without looking through the years before.
+  for (let place = parts.length - 1; place >= 0 && unfound > 0; place -= 1) {
+    const before = unfound;
+    const kept: StoredRecord[] = [];
+    for (const record of parts[place]?.records ?? []) {
+      const next = replace.get(record.id ?? "");
+      if (next !== undefined) unfound -= 1;
+      if (next !== null) kept.push(next ?? record);
+    }
+    if (unfound < before) edited.set(place, kept);
+  }
+  const last = Math.max(parts.length - 1, 0);
+  if (append.length > 0) {
+    edited.set(last, (edited.get(last) ?? parts[last]?.records ?? []).concat(append));
+  }
+  const result: (Part | Draft)[] = [];
+  for (let place = 0; place <= last; place += 1) {
+    const records = edited.get(place);
+    result.push(...(records ? await draftParts(records) : parts.slice(place, place + 1)));
+  }
+  return result;
+}

@@ -1,0 +1,222 @@
+import type { KeyValueStore } from "@/device/keyValueTypes";
+import { type Change, touches } from "@/lib/records/change";
+import { COLLECTIONS, type Dataset, perCollection, type Settings } from "@/lib/records/model";
+import type { Records } from "@/lib/records/records";
+import {
+  DOCUMENTS,
+  type DocumentName,
+  MANIFEST_KEY,
+  partKey,
+  type PartKeys,
+  perDocument,
+  readManifest,
+  SWEEP_KEY,
+  UnreadableStorage,
+  writeManifest,
+} from "./manifest";
+import { type Draft, draftParts, editParts, isDraft, type Part, type StoredRecord } from "./parts";
+
+export interface Stored {
+  readonly data: Dataset;
+  readonly settings: Settings | null;
+}
+
+/** Called with the share of the work that is done, from 0 to 1. */
+export type OnProgress = (done: number) => void;
+
+/** Each write is all or nothing, even if the app is killed. Calls must not overlap. */
+export interface Repository {
+  /** Rejects with UnreadableStorage, after which only `replaceAll` may write. */
+  open(): Promise<Stored>;
+  /** `records` is the data before the change. */
+  save(change: Change, records: Records, onProgress?: OnProgress): Promise<void>;
+  saveSettings(settings: Settings): Promise<void>;
+  replaceAll(data: Dataset, settings: Settings, onProgress?: OnProgress): Promise<void>;
+}
+
+type Layout = Record<DocumentName, readonly Part[]>;
+type Plan = Record<DocumentName, readonly (Part | Draft)[]>;
+
+// iOS keeps a value of up to 1,024 characters in a shared index, where a kill can lose it.
+const OWN_FILE_LENGTH = 1025;
+
+const keysOf = (layout: Layout): PartKeys =>
+  perDocument(name => layout[name].map(part => part.key));
+const listKeys = (keys: PartKeys): string[] => Object.values(keys).flat();
+
+export function createRepository(store: KeyValueStore): Repository {
+  /** Null until the stored data has been read whole. */
+  let layout: Layout | null = null;
+  let hasManifest = false;
+  /** What the stored manifest names, known even when one of those parts is unreadable. */
+  let liveKeys = new Set<string>();
+  let unswept: string[] = [];
+
+  const write = (key: string, json: string): Promise<void> =>
+    store.setItem(key, json.padEnd(OWN_FILE_LENGTH));
+  const exists = (key: string): Promise<boolean> =>
+    store.getItem(key).then(
+      value => value !== null,
+      () => true
+    );
+
+  async function readPart(key: string): Promise<Part> {
+    const records: unknown = JSON.parse((await store.getItem(key)) ?? "null");
+    if (!Array.isArray(records) || !records.every(record => record && typeof record === "object")) {
+      throw new UnreadableStorage("damaged");
+    }
+    return { key, records };
+  }
+
+  async function readLayout(): Promise<Layout> {
+    const manifest = await store.getItem(MANIFEST_KEY);
+    hasManifest = manifest !== null;
+    if (manifest === null) {
+      // The manifest is written before any part, so a part without one means that it was lost.
+      const likely = DOCUMENTS.flatMap(name => [partKey(name, 0), partKey(name, 1)]);
+      if ((await Promise.all(likely.map(exists))).includes(true))
+        throw new UnreadableStorage("damaged");
+      return perDocument(() => []);
+    }
+    const keys = readManifest(manifest);
+    liveKeys = new Set(listKeys(keys));
+    const parts = await Promise.all(DOCUMENTS.map(name => Promise.all(keys[name].map(readPart))));
+    return perDocument(name => parts[DOCUMENTS.indexOf(name)] ?? []);
+  }
+
+  /** A failed sweep costs only space, and is tried again after the next switch or start. */
+  async function sweep(): Promise<void> {
+    try {
+      for (const key of unswept) if (!liveKeys.has(key)) await store.removeItem(key);
+      await store.removeItem(SWEEP_KEY);
+      unswept = [];
+    } catch {
+      return;
+    }
+  }
+
+  async function resumeSweep(): Promise<void> {
+    try {
+      const listed = await store.getItem(SWEEP_KEY);
+      if (listed === null) return;
+      unswept = [...(JSON.parse(listed) as string[])];
+    } catch {
+      return;
+    }
+    await sweep();
+  }
+
+  /** Gives each draft a key that holds nothing of value. `found` collects unreadable leftovers. */
+  async function placeDrafts(plan: Plan, found: string[]): Promise<[Layout, Map<string, string>]> {
+    const writes = new Map<string, string>();
+    const next = perDocument((): Part[] => []);
+    for (const name of DOCUMENTS) {
+      let number = 0;
+      for (const part of plan[name]) {
+        if (!isDraft(part)) {
+          next[name].push(part);
+          continue;
+        }
+        let key = partKey(name, number++);
+        while (liveKeys.has(key) || (!layout && (await exists(key)))) {
+          if (!liveKeys.has(key)) found.push(key);
+          key = partKey(name, number++);
+        }
+        writes.set(key, part.json);
+        next[name].push({ key, records: part.records });
+      }
+    }
+    return [next, writes];
+  }
+
+  /** Writes the drafts under spare keys, then switches the manifest: the one commit point. */
+  async function switchTo(plan: Plan, onProgress?: OnProgress): Promise<void> {
+    const found: string[] = [];
+    const [next, writes] = await placeDrafts(plan, found);
+    const nextKeys = new Set(listKeys(keysOf(next)));
+    const retired = [...liveKeys].filter(key => !nextKeys.has(key));
+    if (layout && !hasManifest) {
+      await write(MANIFEST_KEY, writeManifest(keysOf(layout)));
+      hasManifest = true;
+    }
+    unswept = [...new Set([...unswept, ...writes.keys(), ...retired])];
+    try {
+      await write(SWEEP_KEY, JSON.stringify([...unswept, ...found]));
+      let written = 0;
+      for (const [key, json] of writes) {
+        await write(key, json);
+        onProgress?.(++written / writes.size);
+      }
+      await write(MANIFEST_KEY, writeManifest(keysOf(next)));
+      [layout, liveKeys, hasManifest] = [next, nextKeys, true];
+      unswept.push(...found);
+    } finally {
+      await sweep();
+    }
+  }
+
+  async function commit(current: Layout, plan: Plan, onProgress?: OnProgress): Promise<void> {
+    const [name, ...others] = DOCUMENTS.filter(one => plan[one] !== current[one]);
+    if (!name) return;
+    const place = plan[name].findIndex(isDraft);
+    const [draft, old] = [plan[name][place], current[name][place]];
+    const onePart =
+      others.length === 0 &&
+      plan[name].length === current[name].length &&
+      plan[name].every((part, at) => at === place || part === current[name][at]);
+    if (!onePart || !old || !draft || !isDraft(draft)) return switchTo(plan, onProgress);
+    await write(old.key, draft.json);
+    const saved = { key: old.key, records: draft.records };
+    layout = { ...current, [name]: current[name].map(part => (part === old ? saved : part)) };
+  }
+
+  function opened(): Layout {
+    if (!layout) throw new UnreadableStorage("damaged");
+    return layout;
+  }
+
+  return {
+    async open() {
+      layout = null;
+      const read = await readLayout().catch((error: unknown) => {
+        throw error instanceof UnreadableStorage ? error : new UnreadableStorage("damaged", error);
+      });
+      layout = read;
+      await resumeSweep();
+      const join = (name: DocumentName): StoredRecord[] =>
+        ([] as StoredRecord[]).concat(...read[name].map(part => part.records));
+      return {
+        data: perCollection(join) as unknown as Dataset,
+        settings: (join("settings")[0] as Settings | undefined) ?? null,
+      };
+    },
+
+    async save(change, records, onProgress) {
+      const current = opened();
+      const plan: Plan = { ...current };
+      for (const name of COLLECTIONS.filter(collection => touches(change, collection))) {
+        const replace = new Map<string, StoredRecord | null>();
+        const append: StoredRecord[] = [];
+        for (const id of change.remove?.[name] ?? []) replace.set(id, null);
+        for (const record of change.put?.[name] ?? []) {
+          if (records[name].get(record.id)) replace.set(record.id, record);
+          else append.push(record);
+        }
+        plan[name] = await editParts(current[name], { replace, append });
+      }
+      await commit(current, plan, onProgress);
+    },
+
+    async saveSettings(settings) {
+      const current = opened();
+      await commit(current, { ...current, settings: await draftParts([settings as StoredRecord]) });
+    },
+
+    async replaceAll(data, settings, onProgress) {
+      const plan: Plan = perDocument(() => []);
+      for (const name of COLLECTIONS) plan[name] = await draftParts(data[name]);
+      plan.settings = await draftParts([settings as StoredRecord]);
+      await switchTo(plan, onProgress);
+    },
+  };
+}
