@@ -1,0 +1,28 @@
+import { SplashScreen } from "expo-router";
+import { type ReactElement, useEffect } from "react";
+import { useStore } from "zustand";
+import { Frame } from "@/components/shell/Frame";
+import { Screens } from "@/components/shell/Screens";
+import { StorageProblem } from "@/components/shell/StorageProblem";
+import { runClock } from "@/store/clock";
+import { openRecords } from "@/store/lifecycle";
+import { recordsStore } from "@/store/records";
+
+export { CrashPage as ErrorBoundary } from "@/components/shell/CrashPage";
+
+// A deep link opens above the tabs, so that Back stays in the app.
+export const unstable_settings = { anchor: "(tabs)" };
+
+// The splash stays until the stored theme is known, so that the wrong one never flashes.
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  const status = useStore(recordsStore, state => state.status);
+  useEffect(runClock, []);
+  useEffect(() => {
+    if (status === "opening") void openRecords();
+    else void SplashScreen.hideAsync();
+  }, [status]);
+  if (status === "opening") return null;
+  return <Frame>{status === "ready" ? <Screens /> : <StorageProblem status={status} />}</Frame>;
+}

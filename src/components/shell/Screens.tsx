@@ -1,0 +1,25 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, usePathname } from "expo-router";
+import { type ReactElement, useEffect } from "react";
+import { useTheme } from "@/hooks/useTheme";
+import { dismissOverlays } from "@/store/overlays";
+
+const FORM_ROUTE = /\/(new|edit)$/;
+
+export function Screens(): ReactElement {
+  const { scheme, canvas } = useTheme();
+  const base = scheme === "dark" ? DarkTheme : DefaultTheme;
+  const pathname = usePathname();
+  // A link or the browser's back button can change the screen under an open sheet.
+  useEffect(() => dismissOverlays, [pathname]);
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: canvas } }}>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          // Forms rise like a modal without being one, so that sheets and toasts can cover them.
+          animation: FORM_ROUTE.test(route.name) ? "slide_from_bottom" : "default",
+        })}
+      />
+    </ThemeProvider>
+  );
+}

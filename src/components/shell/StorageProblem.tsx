@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { MessagePage } from "@/components/ui/MessagePage";
+import { openRecords } from "@/store/lifecycle";
+
+export function StorageProblem({
+  status,
+}: {
+  readonly status: "otherTab" | "damaged" | "newer";
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MessagePage
+      icon={status === "otherTab" ? "copy" : "alert-triangle"}
+      tone="caution"
+      title={t(`problems.${status}Title`)}
+      body={t(`problems.${status}Body`)}
+    >
+      {status === "damaged" && (
+        <Button icon="refresh-cw" label={t("problems.tryAgain")} onPress={openRecords} />
+      )}
+    </MessagePage>
+  );
+}

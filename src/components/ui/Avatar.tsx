@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import { usePhoto } from "@/hooks/usePhoto";
+import { themedStyles } from "@/hooks/useTheme";
+import { initialsOf } from "@/lib/text/initials";
+import { corner } from "@/theme";
+import { Text } from "./Text";
+
+interface Props {
+  readonly person: { readonly name: string; readonly photoFile?: string | null };
+  readonly size?: number;
+}
+
+/** The initials lie beneath the photo, so they show while it loads or if it is missing. */
+export function Avatar({ person, size = 44 }: Props): ReactElement {
+  const styles = useStyles();
+  const uri = usePhoto(person.photoFile);
+  const variant = size >= 64 ? "title" : size >= 40 ? "row" : "tag";
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+      <Text variant={variant} ink="accent" fixed>
+        {initialsOf(person.name, size < 32 ? 1 : 2)}
+      </Text>
+      {uri && (
+        <Image
+          testID="photo"
+          source={{ uri }}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(theme => ({
+  circle: {
+    borderRadius: corner.pill,
+    overflow: "hidden",
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: theme.tones.accent.tint,
+  },
+}));

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useFormat } from "@/hooks/useSettings";
+import type { Day } from "@/lib/time/days";
+import { DayCell, type DayMark } from "./DayCell";
+import { Text } from "./Text";
+
+interface Props {
+  /** Monday-first rows: one for a date strip, or `calendarWeeks` for a month. */
+  readonly weeks: readonly (readonly Day[])[];
+  /** Any day of the month on show. Days of other months are dimmed. */
+  readonly month?: Day;
+  readonly chosen: Day | null;
+  readonly markOf?: (day: Day) => DayMark;
+  readonly onChoose: (day: Day) => void;
+}
+
+export function DayGrid({ weeks, month, chosen, markOf, onChoose }: Props): ReactElement {
+  const format = useFormat();
+  // Keyed by position, so that stepping to another week reuses the cells.
+  return (
+    <View role="radiogroup" aria-label={format.day(month ?? weeks[0]?.[0] ?? "", "month")}>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map((day, column) => (
+          <Text
+            key={column}
+            variant="tag"
+            ink="faint"
+            center
+            fixed
+            numberOfLines={1}
+            style={styles.weekday}
+          >
+            {format.day(day, "weekday")}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((day, column) => (
+            <DayCell
+              key={column}
+              day={day}
+              chosen={day === chosen}
+              dim={month !== undefined && day.slice(0, 7) !== month.slice(0, 7)}
+              mark={markOf?.(day)}
+              onPress={onChoose}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ week: { flexDirection: "row" }, weekday: { flex: 1 } });

@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useTheme } from "@/hooks/useTheme";
+import type { Tone } from "@/theme";
+
+export function Dot({
+  tone,
+  size = 6,
+}: {
+  readonly tone: Tone;
+  readonly size?: number;
+}): ReactElement {
+  const backgroundColor = useTheme().tones[tone].solid;
+  return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor }} />;
+}

@@ -1,0 +1,61 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "@/theme";
+import { useBottomRoom } from "./ScrollBody";
+
+interface Props<T> extends Pick<
+  FlashListProps<T>,
+  "getItemType" | "renderScrollComponent" | "onLoad"
+> {
+  readonly items: readonly T[];
+  readonly keyOf: (item: T) => string;
+  /** Rows are recycled, so one must not keep state that belongs to its item. */
+  readonly renderRow: (item: T) => ReactNode;
+  readonly header?: ReactNode;
+  readonly footer?: ReactNode;
+  readonly empty?: ReactNode;
+  readonly fab?: boolean;
+  readonly ref?: Ref<FlashListRef<T>>;
+}
+
+// FlashList would otherwise follow the top row as a filter moves it, and hide the rows above.
+const STAY_PUT = { disabled: true };
+
+/** Draws only the rows in view, with the page gutter and a gap between them. */
+export function List<T>({
+  items,
+  keyOf,
+  renderRow,
+  header,
+  footer,
+  empty,
+  fab,
+  ...props
+}: Props<T>): ReactElement {
+  const paddingBottom = useBottomRoom(fab);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
+      ListEmptyComponent={empty ? <View style={styles.block}>{empty}</View> : null}
+      ListFooterComponent={<View style={[styles.block, { paddingBottom }]}>{footer}</View>}
+      maintainVisibleContentPosition={STAY_PUT}
+      keyboardShouldPersistTaps="handled"
+      drawDistance={120}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  block: {
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+  },
+});

@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { goToTab } from "@/hooks/navigation";
+import { Button } from "./Button";
+import { MessagePage } from "./MessagePage";
+
+/** For an unknown id, a bad date or a wrong link. */
+export function MissingPage(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MessagePage icon="compass" title={t("problems.missingTitle")} body={t("problems.missingBody")}>
+      <Button icon="home" label={t("problems.goHome")} onPress={() => goToTab("/")} />
+    </MessagePage>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { themedStyles } from "@/hooks/useTheme";
+import { corner } from "@/theme";
+import { Text } from "./Text";
+
+export function SampleTag(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Text variant="caption" ink="second" style={useStyles().tag}>
+      {t("common.sample")}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles(theme => ({
+  tag: { paddingHorizontal: 5, borderRadius: corner.xs, borderWidth: 1, borderColor: theme.track },
+}));

@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "./IconButton";
+import { Input } from "./Input";
+
+interface Props {
+  readonly label: string;
+  readonly value: string;
+  readonly onChange: (value: string) => void;
+}
+
+export function SearchBox({ label, value, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Input
+      label={label}
+      placeholder={label}
+      icon="search"
+      value={value}
+      onChangeText={onChange}
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      trailing={
+        value !== "" && (
+          <IconButton
+            kind="plain"
+            icon="x"
+            label={t("common.clearSearch")}
+            onPress={() => onChange("")}
+          />
+        )
+      }
+    />
+  );
+}

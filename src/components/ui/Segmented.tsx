@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { corner, measure, space, type Tone } from "@/theme";
+import type { Option } from "./ChipGroup";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface Props<T> {
+  /** Names the control for a screen reader. */
+  readonly label: string;
+  readonly options: readonly (Option<T> & { readonly tone?: Tone })[];
+  readonly value: T;
+  readonly onChange: (value: T) => void;
+}
+
+/** Segments that do not fit side by side wrap, so that no word is ever cut. */
+export function Segmented<T>({ label, options, value, onChange }: Props<T>): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const chosen = option.value === value;
+        const fill = option.tone ? theme.tones[option.tone].text : theme.primary[0];
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            haptic="selection"
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && { backgroundColor: fill }]}
+          >
+            <Text variant="label" ink={chosen ? "onPrimary" : "second"} center>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(theme => ({
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderRadius: corner.md + 1,
+    borderWidth: 1,
+    borderColor: theme.track,
+    backgroundColor: theme.raised,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: "25%",
+    maxWidth: "100%",
+    minHeight: measure.target,
+    justifyContent: "center",
+    paddingHorizontal: space.sm,
+    borderRadius: corner.md,
+  },
+}));

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { space } from "@/theme";
+
+interface Props extends ViewProps {
+  readonly gap?: keyof typeof space | "none";
+  /** Takes the room that is left in its parent. */
+  readonly grow?: boolean;
+}
+
+const gapOf = (gap: NonNullable<Props["gap"]>): number => (gap === "none" ? 0 : space[gap]);
+
+export function VStack({ gap = "sm", grow, style, ...props }: Props): ReactElement {
+  return <View style={[grow && styles.grow, { gap: gapOf(gap) }, style]} {...props} />;
+}
+
+interface RowProps extends Props {
+  readonly wrap?: boolean;
+  readonly spread?: boolean;
+  readonly top?: boolean;
+}
+
+export function HStack({
+  gap = "sm",
+  grow,
+  wrap,
+  spread,
+  top,
+  style,
+  ...props
+}: RowProps): ReactElement {
+  return (
+    <View
+      style={[
+        styles.row,
+        grow && styles.grow,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        top && styles.top,
+        { gap: gapOf(gap) },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  grow: { flex: 1 },
+  wrap: { flexWrap: "wrap" },
+  spread: { justifyContent: "space-between" },
+  top: { alignItems: "flex-start" },
+});

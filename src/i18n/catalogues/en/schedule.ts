@@ -1,0 +1,3 @@
+export const schedule = {
+  shift: { unnamed: "Shift" },
+} as const;

@@ -1,0 +1,80 @@
+import { newId } from "@/device/ids";
+import { i18n } from "@/i18n/setup";
+import {
+  applyChange,
+  type Change,
+  changesNothing,
+  GONE,
+  invertChange,
+  isRefusal,
+  type Refusal,
+  type RuleContext,
+  touches,
+} from "@/lib/records/change";
+import type { Records } from "@/lib/records/records";
+import type { OnProgress } from "@/storage/repository";
+import { sweepPhotos } from "./photoSweep";
+import { inTurn, repository } from "./queue";
+import { recordsStore, type Undoable } from "./records";
+import { showError, showToast, withdrawUndoToast } from "./toast";
+
+export interface CommitOptions {
+  /** Makes the change undoable, and says what was done in a toast that offers Undo. */
+  readonly undoLabel?: string | ((change: Change) => string);
+  /** Writes the photos that the change names. They are swept again if it fails. */
+  readonly writePhotos?: () => Promise<void>;
+  readonly onProgress?: OnProgress;
+}
+
+/** Unsaved with no refusal means that the write failed, which a toast has already said. */
+export type Outcome<R> =
+  | { readonly saved: true; readonly refusal?: undefined }
+  | { readonly saved: false; readonly refusal?: R };
+
+function publish(change: Change, undoLabel: CommitOptions["undoLabel"]): void {
+  const { records } = recordsStore.getState();
+  const label = typeof undoLabel === "function" ? undoLabel(change) : undoLabel;
+  const undoable = label ? { label, inverse: invertChange(records, change) } : null;
+  recordsStore.setState({ records: applyChange(records, change), undoable });
+  if (undoable) showToast(undoable.label, { onUndo: () => void undo(undoable) });
+  else withdrawUndoToast();
+}
+
+/**
+ * The one way records change. The rule runs in turn, on the data as it is by then, and the
+ * screens see its change only once it is stored.
+ */
+export function commit<R extends Refusal = never>(
+  rule: (records: Records, context: RuleContext) => Change | R,
+  { undoLabel, writePhotos, onProgress }: CommitOptions = {}
+): Promise<Outcome<R>> {
+  return inTurn(async () => {
+    const { records, undoable } = recordsStore.getState();
+    const change = rule(records, { now: new Date(), newId });
+    if (isRefusal(change)) {
+      if (change.refused === GONE.refused) showError(i18n.t("errors.gone"));
+      return { saved: false, refusal: change };
+    }
+    if (changesNothing(change)) return { saved: true };
+    try {
+      await writePhotos?.();
+      await repository.save(change, records, onProgress);
+    } catch {
+      showError(i18n.t("errors.saveFailed"));
+      if (writePhotos) await sweepPhotos();
+      return { saved: false };
+    }
+    publish(change, undoLabel);
+    if (touches(change, "staff") || touches(undoable?.inverse ?? {}, "staff"))
+      void inTurn(sweepPhotos);
+    return { saved: true };
+  });
+}
+
+export async function undo(undoable: Undoable): Promise<void> {
+  const { saved, refusal } = await commit(() =>
+    recordsStore.getState().undoable === undoable ? undoable.inverse : { refused: "superseded" }
+  );
+  if (saved) showToast(i18n.t("common.undone"));
+  if (refusal) showError(i18n.t("errors.cannotUndo"));
+}

@@ -1,0 +1,52 @@
+import { claimSoleAccess } from "@/device/soleAccess";
+import type { Dataset, Settings } from "@/lib/records/model";
+import { createRecords } from "@/lib/records/records";
+import { UnreadableStorage } from "@/storage/manifest";
+import type { CommitOptions } from "./commit";
+import { sweepPhotos } from "./photoSweep";
+import { inTurn, repository } from "./queue";
+import { recordsStore } from "./records";
+import { applySettings, firstRunSettings, settingsStore } from "./settings";
+import { withdrawUndoToast } from "./toast";
+
+async function show(data: Dataset, settings: Settings): Promise<void> {
+  await applySettings(settings);
+  recordsStore.setState({ status: "ready", records: createRecords(data), undoable: null });
+}
+
+async function showProblem(status: "otherTab" | "damaged" | "newer"): Promise<void> {
+  await applySettings(settingsStore.getState().settings);
+  recordsStore.setState({ status });
+}
+
+export async function openRecords(): Promise<void> {
+  await claimSoleAccess(() => void inTurn(() => showProblem("otherTab")));
+  await inTurn(async () => {
+    try {
+      const { data, settings } = await repository.open();
+      await show(data, settings ?? firstRunSettings());
+    } catch (error) {
+      await showProblem(error instanceof UnreadableStorage ? error.reason : "damaged");
+    }
+  });
+  void inTurn(sweepPhotos);
+}
+
+/** Switches every record, photo and setting at once. Rejects, with nothing changed, if it cannot. */
+export function replaceEverything(
+  data: Dataset,
+  settingsFrom: (current: Settings) => Settings,
+  { writePhotos, onProgress }: Omit<CommitOptions, "undoLabel"> = {}
+): Promise<void> {
+  return inTurn(async () => {
+    try {
+      const settings = settingsFrom(settingsStore.getState().settings);
+      await writePhotos?.();
+      await repository.replaceAll(data, settings, onProgress);
+      await show(data, settings);
+      withdrawUndoToast();
+    } finally {
+      await sweepPhotos();
+    }
+  });
+}
