@@ -1,5 +1,5 @@
 import type { Day } from "@/lib/time/days";
-import { type Phase, phaseOf, type Timing, type WallMinute } from "@/lib/time/span";
+import { type Phase, phaseOf, type ShiftTimes, type WallMinute } from "@/lib/time/span";
 import { clockStore } from "@/store/clock";
 import { useStore } from "zustand";
 
@@ -11,6 +11,6 @@ export function useNow(): WallMinute {
   return useStore(clockStore, clock => clock.now);
 }
 
-export function usePhase(timing: Timing): Phase {
+export function usePhase(timing: ShiftTimes): Phase {
   return useStore(clockStore, clock => phaseOf(timing, clock.now));
 }

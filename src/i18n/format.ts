@@ -1,5 +1,5 @@
 import type { Day, DayRange } from "@/lib/time/days";
-import { isOvernight, type Timing } from "@/lib/time/span";
+import { isOvernight, type ShiftTimes } from "@/lib/time/span";
 
 const DAY_STYLES = {
   /** Monday, 1 March */
@@ -29,7 +29,7 @@ export interface Format {
   /** A stored date and time, in the device's zone. */
   moment(moment: string | Date): string;
   /** 22:00–06:00 +1 */
-  times(timing: Pick<Timing, "start" | "end">): string;
+  times(timing: Pick<ShiftTimes, "start" | "end">): string;
   /** With up to two decimals. */
   number(value: number): string;
   signed(value: number): string;
