@@ -1,3 +1,4 @@
+import { clearExports } from "@/device/exportFiles";
 import { claimSoleAccess } from "@/device/soleAccess";
 import type { Dataset, Settings } from "@/lib/records/model";
 import { createRecords } from "@/lib/records/records";
@@ -30,6 +31,7 @@ export async function openRecords(): Promise<void> {
     }
   });
   void inTurn(sweepPhotos);
+  void clearExports();
 }
 
 /** Switches every record, photo and setting at once. Rejects, with nothing changed, if it cannot. */

@@ -20,6 +20,10 @@ jest.mock("expo-localization", () => ({
     { languageCode: "en", languageTag: "en-GB", regionCode: "GB", decimalSeparator: "." },
   ]),
 }));
+jest.mock("expo-sharing", () => ({
+  isAvailableAsync: jest.fn(async () => true),
+  shareAsync: jest.fn(async () => {}),
+}));
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest")
