@@ -1,8 +1,34 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Preferences } from "@/components/settings/Preferences";
+import { ActionRow } from "@/components/ui/ActionRow";
+import { Card } from "@/components/ui/Card";
 import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { SectionLabel } from "@/components/ui/SectionLabel";
+import { Text } from "@/components/ui/Text";
+import app from "../../app.json";
 
 export default function MoreTab(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t("tabs.more")}>{null}</Screen>;
+  return (
+    <Screen title={t("tabs.more")}>
+      <ScrollBody>
+        <Card>
+          <ActionRow
+            icon="bell"
+            title={t("settings.announcements")}
+            detail={t("settings.announcementsDetail")}
+            onPress={() => router.push("/announcements")}
+          />
+        </Card>
+        <SectionLabel>{t("settings.title")}</SectionLabel>
+        <Preferences />
+        <Text variant="detail" ink="second" center>
+          {t("settings.version", { version: app.expo.version })}
+        </Text>
+      </ScrollBody>
+    </Screen>
+  );
 }
