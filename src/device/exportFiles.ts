@@ -1,10 +1,7 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import type { ExportedFile, Fill } from "./exportFilesTypes";
 
-// expo-print makes its files in the second.
-const FOLDERS = ["exports", "Print"] as const;
-
-const folder = (): Directory => new Directory(Paths.cache, FOLDERS[0]);
+const folder = (): Directory => new Directory(Paths.cache, "exports");
 
 export async function discardExport({ uri }: Pick<ExportedFile, "uri">): Promise<void> {
   const file = new File(uri);
@@ -43,14 +40,20 @@ export async function writeExport(name: string, fill: Fill): Promise<ExportedFil
   return adoptExport(name, draft.uri);
 }
 
+async function clear(old: Directory): Promise<void> {
+  try {
+    if (old.exists) await old.delete();
+  } catch {
+    // The next launch tries again.
+  }
+}
+
+/** expo-print writes here, and does not name the file that a failed print leaves. */
+export function clearPrintDrafts(): Promise<void> {
+  return clear(new Directory(Paths.cache, "Print"));
+}
+
 /** Another app may read a file long after the share sheet closes, so exports wait for this. */
 export async function clearExports(): Promise<void> {
-  for (const name of FOLDERS) {
-    try {
-      const old = new Directory(Paths.cache, name);
-      if (old.exists) await old.delete();
-    } catch {
-      // The next launch tries again.
-    }
-  }
+  await Promise.all([clear(folder()), clearPrintDrafts()]);
 }

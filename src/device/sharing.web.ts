@@ -1,6 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import { Share } from "react-native";
 import type { ExportedFile } from "./exportFilesTypes";
+import { openPrintDialog } from "./printing.web";
 import type { TextOutcome } from "./sharingTypes";
 
 export async function canOfferFiles(): Promise<boolean> {
@@ -8,6 +9,7 @@ export async function canOfferFiles(): Promise<boolean> {
 }
 
 export async function offerFile({ name, uri }: ExportedFile): Promise<void> {
+  if (name.endsWith(".pdf")) return openPrintDialog({ name, uri });
   Object.assign(document.createElement("a"), { href: uri, download: name }).click();
 }
 

@@ -1,0 +1,10 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/ui/Notice";
+import type { ReportableShifts } from "@/lib/schedule/shifts";
+import { samplesNote } from "@/lib/sharing/wording";
+
+export function SamplesNotice({ samples }: Pick<ReportableShifts, "samples">): ReactElement | null {
+  const note = samplesNote(useTranslation().t, samples);
+  return note ? <Notice text={note} /> : null;
+}
