@@ -24,9 +24,11 @@ export interface CommitOptions {
   /** Writes the photos that the change names. They are swept again if it fails. */
   readonly writePhotos?: () => Promise<void>;
   readonly onProgress?: OnProgress;
+  /** Abandons a long write, with nothing changed and no error shown, until its last part is in. */
+  readonly signal?: AbortSignal;
 }
 
-/** Unsaved with no refusal means that the write failed, which a toast has already said. */
+/** Unsaved with no refusal means that the write was cancelled, or failed and a toast has said so. */
 export type Outcome<R> =
   | { readonly saved: true; readonly refusal?: undefined }
   | { readonly saved: false; readonly refusal?: R };
@@ -46,7 +48,7 @@ function publish(change: Change, undoLabel: CommitOptions["undoLabel"]): void {
  */
 export function commit<R extends Refusal = never>(
   rule: (records: Records, context: RuleContext) => Change | R,
-  { undoLabel, writePhotos, onProgress }: CommitOptions = {}
+  { undoLabel, writePhotos, onProgress, signal }: CommitOptions = {}
 ): Promise<Outcome<R>> {
   return inTurn(async () => {
     const { records, undoable } = recordsStore.getState();
@@ -58,9 +60,12 @@ export function commit<R extends Refusal = never>(
     if (changesNothing(change)) return { saved: true };
     try {
       await writePhotos?.();
-      await repository.save(change, records, onProgress);
+      await repository.save(change, records, done => {
+        if (signal?.aborted) throw new Error("Cancelled");
+        onProgress?.(done);
+      });
     } catch {
-      showError(i18n.t("errors.saveFailed"));
+      if (!signal?.aborted) showError(i18n.t("errors.saveFailed"));
       if (writePhotos) await sweepPhotos();
       return { saved: false };
     }

@@ -10,7 +10,11 @@ export interface SampleOptions {
 }
 
 export const CREW_CHOICES = [12, 45, 150] as const;
-export const HISTORY_CHOICES = { twoWeeks: 2, threeMonths: 13, year: 52 } as const;
+export const HISTORY_CHOICES = [
+  { name: "twoWeeks", weeks: 2 },
+  { name: "threeMonths", weeks: 13 },
+  { name: "year", weeks: 52 },
+] as const;
 export const DEFAULT_OPTIONS: SampleOptions = { crew: 12, history: 2, pattern: "roundTheClock" };
 
 export const AREAS = ["dock", "packing", "stock"] as const;

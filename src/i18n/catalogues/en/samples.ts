@@ -1,1 +1,50 @@
-export const samples = {} as const;
+export const samples = {
+  samples: {
+    generate: "Generate sample data",
+    generateDetail: "A made-up warehouse for trying things out",
+    generateHint: "Your own records are not touched.",
+    start: "Generate",
+    working: "Generating sample data",
+    added: "Sample data added",
+    cancelled: "Cancelled. Nothing was changed.",
+    replaceTitle: "Replace the sample data?",
+    replaceBody:
+      "The earlier samples go, with any changes you made to them. Your own records stay.",
+    replace: "Replace",
+    remove: "Remove sample data",
+    removeDetail: "Your own records stay",
+    removeTitle: "Remove sample data?",
+    removeBody:
+      "These samples go, with their photos and any changes you made to them. Your own records stay.",
+    removeConfirm: "Remove",
+    removed: "Sample data removed",
+    banner: "Showing sample data",
+    crew: "Crew size",
+    history: "History",
+    histories: { twoWeeks: "2 weeks", threeMonths: "3 months", year: "1 year" },
+    pattern: "Shift pattern",
+    patterns: {
+      weekdays: "Weekdays, two shifts",
+      roundTheClock: "Three shifts, round the clock",
+      fourOnFourOff: "Four on, four off",
+    },
+    youGet: "What you get",
+    counts: {
+      staff: "Staff",
+      shifts: "Shifts",
+      receipts: "Receipts",
+      checks: "Inventory checks",
+      packingOrders: "Packing orders",
+      announcements: "Announcements",
+    },
+    tips: {
+      title: "Things to try",
+      hide: "Hide things to try",
+      rollCall: "Take a roll call",
+      cover: "Find cover",
+      copy: "Copy last week",
+      pdf: "Export the PDF",
+      report: "See the report",
+    },
+  },
+} as const;

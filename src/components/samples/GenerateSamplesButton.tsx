@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { DEFAULT_OPTIONS } from "@/lib/samples/plan";
+import { addSamples } from "@/store/samples";
+
+/** One tap for the default set. It asks nothing, so it belongs where there are no samples yet. */
+export function GenerateSamplesButton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      kind="secondary"
+      icon="layers"
+      label={t("samples.generate")}
+      onPress={() => addSamples(DEFAULT_OPTIONS)}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { Button } from "@/components/ui/Button";
+import { Dialog } from "@/components/ui/Dialog";
+import { i18n } from "@/i18n/setup";
+import { countSamples } from "@/lib/samples/changes";
+import { present } from "@/store/overlays";
+import { currentRecords } from "@/store/records";
+import { clearSamples } from "@/store/samples";
+import { CountGrid } from "./CountGrid";
+
+export async function askToRemove(): Promise<void> {
+  const agreed = await present<true>(close => (
+    <Dialog
+      title={i18n.t("samples.removeTitle")}
+      body={i18n.t("samples.removeBody")}
+      buttons={
+        <>
+          <Button
+            kind="danger"
+            label={i18n.t("samples.removeConfirm")}
+            onPress={() => close(true)}
+          />
+          <Button kind="secondary" label={i18n.t("common.cancel")} onPress={() => close()} />
+        </>
+      }
+    >
+      <CountGrid counts={countSamples(currentRecords())} />
+    </Dialog>
+  ));
+  if (agreed) await clearSamples();
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { createStore, type StoreApi, useStore } from "zustand";
+import { present } from "@/store/overlays";
+import { Bar } from "./Bar";
+import { Button } from "./Button";
+import { Dialog } from "./Dialog";
+
+interface Props {
+  readonly title: string;
+  readonly progress: StoreApi<number>;
+  readonly onCancel: () => void;
+}
+
+function ProgressDialog({ title, progress, onCancel }: Props): ReactElement {
+  const { t } = useTranslation();
+  const share = useStore(progress);
+  return (
+    <Dialog
+      title={title}
+      buttons={<Button kind="secondary" label={t("common.cancel")} onPress={onCancel} />}
+    >
+      <Bar label={title} slices={[{ share, tone: "accent" }]} />
+    </Dialog>
+  );
+}
+
+/** Shows a bar and Cancel until `work` ends. It is up to the work to stop when it is cancelled. */
+export async function withProgress<T>(
+  title: string,
+  work: (run: { signal: AbortSignal; onProgress: (done: number) => void }) => Promise<T>
+): Promise<T> {
+  const control = new AbortController();
+  const progress = createStore(() => 0);
+  let hide = (): void => undefined;
+  void present(
+    close => {
+      hide = close;
+      return <ProgressDialog title={title} progress={progress} onCancel={() => control.abort()} />;
+    },
+    { dismissible: false }
+  );
+  try {
+    return await work({
+      signal: control.signal,
+      // Whole percents, so that fine-grained reports do not each cost a redraw.
+      onProgress: done => progress.setState(Math.round(done * 100) / 100),
+    });
+  } finally {
+    hide();
+  }
+}

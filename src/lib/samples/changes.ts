@@ -1,0 +1,60 @@
+import { type Change, idsOf } from "@/lib/records/change";
+import { type Dataset, perCollection } from "@/lib/records/model";
+import type { Records } from "@/lib/records/records";
+import type { Table } from "@/lib/records/table";
+import { COUNTED, type SampleCounts } from "./plan";
+
+interface Flagged {
+  readonly id: string;
+  readonly isSample: boolean;
+}
+
+// A table's handle lasts until the table changes, so a tap on a mark scans no history.
+const found = new WeakMap<object, string[]>();
+
+function sampleIds(records: Records, name: (typeof COUNTED)[number]): string[] {
+  const table: Pick<Table<Flagged>, "all"> = records[name];
+  const ids = found.get(table) ?? idsOf(table.all().filter(record => record.isSample));
+  found.set(table, ids);
+  return ids;
+}
+
+export function hasSamples(records: Records): boolean {
+  return COUNTED.some(name => sampleIds(records, name).length > 0);
+}
+
+export function countSamples(records: Records): SampleCounts {
+  const counts = COUNTED.map(name => [name, sampleIds(records, name).length]);
+  return Object.fromEntries(counts) as SampleCounts;
+}
+
+/** Every flagged record, with the assignments, lines and items that follow it. */
+export function removeSamples(records: Records): Change {
+  const { assignments, receiptLines, checkItems, packingItems } = records;
+  const flagged = COUNTED.map(name => [name, sampleIds(records, name)] as const);
+  const under = (
+    parent: (typeof COUNTED)[number],
+    childrenOf: (id: string) => readonly { readonly id: string }[]
+  ): string[] => sampleIds(records, parent).flatMap(id => idsOf(childrenOf(id)));
+  return {
+    remove: {
+      ...Object.fromEntries(flagged),
+      assignments: under("shifts", id => assignments.by("shiftId", id)),
+      receiptLines: under("receipts", id => receiptLines.by("receiptId", id)),
+      checkItems: under("checks", id => checkItems.by("checkId", id)),
+      packingItems: under("packingOrders", id => packingItems.by("orderId", id)),
+    },
+  };
+}
+
+/** Adds `samples` in place of any earlier ones, in one change. */
+export function replaceSamples(records: Records, samples: Dataset): Change {
+  const earlier = removeSamples(records).remove;
+  const remove = perCollection(name => {
+    const ids = earlier?.[name] ?? [];
+    // The same seed gives the same ids, and a change names each id once.
+    const reused = new Set(ids.length > 0 ? idsOf(samples[name]) : []);
+    return ids.filter(id => !reused.has(id));
+  });
+  return { put: samples, remove };
+}
