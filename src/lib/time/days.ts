@@ -18,7 +18,7 @@ export function dayNumber(day: Day): number {
   return Date.parse(day) / MS_A_DAY;
 }
 
-function numberedDay(number: number): Day {
+export function numberedDay(number: number): Day {
   return new Date(number * MS_A_DAY).toISOString().slice(0, 10);
 }
 

@@ -1,6 +1,6 @@
 import { parseISO } from "date-fns/parseISO";
 import { type ClockTime, MINUTES_A_DAY, minutesOf } from "./clockTime";
-import { type Day, dayNumber, dayOf, plusDays } from "./days";
+import { type Day, dayNumber, dayOf, numberedDay, plusDays } from "./days";
 
 /** Whole wall-clock minutes since 1970: comparing them is far quicker on Hermes than dates. */
 export type WallMinute = number;
@@ -25,16 +25,20 @@ export function wallMinute(moment: Date): WallMinute {
   return dayNumber(dayOf(moment)) * MINUTES_A_DAY + moment.getHours() * 60 + moment.getMinutes();
 }
 
+export function dayOfMinute(minute: WallMinute): Day {
+  return numberedDay(Math.floor(minute / MINUTES_A_DAY));
+}
+
 export function isOvernight({ start, end }: Pick<ShiftTimes, "start" | "end">): boolean {
   return end < start;
 }
 
-export function spanOf(timing: ShiftTimes): Span {
-  let span = spans.get(timing);
+export function spanOf(times: ShiftTimes): Span {
+  let span = spans.get(times);
   if (!span) {
-    const midnight = dayNumber(timing.date) * MINUTES_A_DAY;
-    const to = midnight + minutesOf(timing.end) + (isOvernight(timing) ? MINUTES_A_DAY : 0);
-    spans.set(timing, (span = { from: midnight + minutesOf(timing.start), to }));
+    const midnight = dayNumber(times.date) * MINUTES_A_DAY;
+    const to = midnight + minutesOf(times.end) + (isOvernight(times) ? MINUTES_A_DAY : 0);
+    spans.set(times, (span = { from: midnight + minutesOf(times.start), to }));
   }
   return span;
 }
@@ -46,8 +50,8 @@ export function overlaps(a: ShiftTimes, b: ShiftTimes): boolean {
   return first.from < second.to && second.from < first.to;
 }
 
-export function phaseOf(timing: ShiftTimes, now: WallMinute): Phase {
-  const { from, to } = spanOf(timing);
+export function phaseOf(times: ShiftTimes, now: WallMinute): Phase {
+  const { from, to } = spanOf(times);
   if (now < from) return "coming";
   return now < to ? "running" : "ended";
 }
@@ -55,19 +59,19 @@ export function phaseOf(timing: ShiftTimes, now: WallMinute): Phase {
 const instants = new WeakMap<ShiftTimes, Span>();
 
 /** Real minutes since 1970 in the device's zone, which differ from the wall's on a clock change. */
-export function instantsOf(timing: ShiftTimes): Span {
-  let span = instants.get(timing);
+export function instantsOf(times: ShiftTimes): Span {
+  let span = instants.get(times);
   if (!span) {
-    const endDay = isOvernight(timing) ? plusDays(timing.date, 1) : timing.date;
-    const from = parseISO(`${timing.date}T${timing.start}`).getTime() / 60_000;
-    const to = parseISO(`${endDay}T${timing.end}`).getTime() / 60_000;
-    instants.set(timing, (span = { from, to: Math.max(from, to) }));
+    const endDay = isOvernight(times) ? plusDays(times.date, 1) : times.date;
+    const from = parseISO(`${times.date}T${times.start}`).getTime() / 60_000;
+    const to = parseISO(`${endDay}T${times.end}`).getTime() / 60_000;
+    instants.set(times, (span = { from, to: Math.max(from, to) }));
   }
   return span;
 }
 
 /** Elapsed time, with no breaks deducted. */
-export function minutesWorked(timing: ShiftTimes): number {
-  const { from, to } = instantsOf(timing);
+export function minutesWorked(times: ShiftTimes): number {
+  const { from, to } = instantsOf(times);
   return to - from;
 }

@@ -1,0 +1,82 @@
+import type { Assignment, Staff } from "@/lib/records/model";
+import type { Records } from "@/lib/records/records";
+import { refusePlacement } from "@/lib/schedule/assignments";
+import { rosterAround } from "@/lib/schedule/roster";
+import type { Duty } from "@/lib/schedule/shifts";
+import { type Fit, fitOf } from "@/lib/schedule/workload";
+
+export function coverOf(records: Records, absence: Assignment): Assignment | undefined {
+  return records.assignments
+    .by("shiftId", absence.shiftId)
+    .find(one => one.coversAssignmentId === absence.id);
+}
+
+export function needsCover(records: Records, assignment: Assignment): boolean {
+  return assignment.status === "Absent" && !coverOf(records, assignment);
+}
+
+export interface Candidate extends Fit {
+  readonly person: Staff;
+  readonly sameRole: boolean;
+  readonly absentThatDay: boolean;
+}
+
+export interface CoverSearch {
+  /** Best first. */
+  readonly free: readonly Candidate[];
+  /** Why everyone else is not. */
+  readonly unavailable: {
+    readonly onThisShift: number;
+    readonly overlap: number;
+    readonly inactive: number;
+  };
+}
+
+const ranks = (one: Candidate): number[] => [
+  Number(one.absentThatDay),
+  one.cautions.length,
+  Number(!one.sameRole),
+  one.hours,
+];
+
+function byRank(a: Candidate, b: Candidate): number {
+  const theirs = ranks(b);
+  return (
+    ranks(a)
+      .map((rank, place) => rank - (theirs[place] ?? 0))
+      .find(Boolean) ?? 0
+  );
+}
+
+/** Ties keep the order of `people`. */
+export function findCover(
+  records: Records,
+  { assignment, shift }: Duty,
+  people: readonly Staff[]
+): CoverSearch {
+  const roster = rosterAround(records, { from: shift.date, to: shift.date });
+  const role = records.staff.get(assignment.staffId)?.role;
+  const unavailable = { onThisShift: 0, overlap: 0, inactive: 0 };
+  const free: Candidate[] = [];
+  for (const person of people) {
+    if (person.id === assignment.staffId || person.isSample !== shift.isSample) continue;
+    const duties = roster.of(person.id);
+    const refusal = refusePlacement(person, duties, shift);
+    if (refusal?.refused === "overlap") {
+      unavailable[refusal.clash.id === shift.id ? "onThisShift" : "overlap"] += 1;
+    } else if (refusal) {
+      unavailable.inactive += 1;
+    } else {
+      const absentThatDay = duties.some(
+        duty => duty.shift.date === shift.date && duty.assignment.status === "Absent"
+      );
+      free.push({
+        ...fitOf(duties, shift.date, [shift]),
+        person,
+        sameRole: person.role === role,
+        absentThatDay,
+      });
+    }
+  }
+  return { free: free.sort(byRank), unavailable };
+}

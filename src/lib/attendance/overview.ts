@@ -1,0 +1,58 @@
+import type { Assignment, Shift } from "@/lib/records/model";
+import type { Records } from "@/lib/records/records";
+import { type Duty, realFirst, shiftsIn, shiftsOn } from "@/lib/schedule/shifts";
+import { type Day, plusDays, weekOf } from "@/lib/time/days";
+import { dayOfMinute, phaseOf, spanOf, type WallMinute } from "@/lib/time/span";
+import { needsCover } from "./cover";
+import { type Tally, tally } from "./tally";
+
+const LOOK_BACK_DAYS = 7;
+const LOOK_AHEAD_DAYS = 14;
+
+/** People arrive before the hour, while the last shift is still running. */
+const HANDOVER_MINUTES = 60;
+
+export interface Overview {
+  /** The running shifts, last night's included, and the next one if none runs or it is about to. */
+  readonly current: readonly Shift[];
+  readonly today: readonly Shift[];
+  readonly totals: Tally;
+  readonly samplesLeftOut: boolean;
+  readonly unmarked: readonly Shift[];
+  readonly uncovered: readonly Duty[];
+  readonly unstaffed: readonly Shift[];
+  /** Next week's Monday, if that week has no shifts. */
+  readonly emptyNextWeek: Day | null;
+}
+
+export function overviewAt(records: Records, now: WallMinute): Overview {
+  const day = dayOfMinute(now);
+  const crew = (shift: Shift): readonly Assignment[] => records.assignments.by("shiftId", shift.id);
+  const nearby = shiftsIn(records, {
+    from: plusDays(day, -LOOK_BACK_DAYS),
+    to: plusDays(day, LOOK_AHEAD_DAYS),
+  });
+  const [ended = [], running = [], coming = []] = ["ended", "running", "coming"].map(phase =>
+    nearby.filter(shift => phaseOf(shift, now) === phase)
+  );
+  const nextStart = coming[0] ? spanOf(coming[0]).from : Infinity;
+  const showNext = running.length === 0 || nextStart - now <= HANDOVER_MINUTES;
+  const open = [...running, ...coming];
+  const today = shiftsOn(records, day);
+  const counted = realFirst(today);
+  const nextWeek = weekOf(plusDays(day, 7));
+  return {
+    current: [...running, ...coming.filter(shift => showNext && spanOf(shift).from === nextStart)],
+    today,
+    totals: tally(counted.shifts.flatMap(crew)),
+    samplesLeftOut: counted.samples === "leftOut",
+    unmarked: ended.filter(shift => tally(crew(shift)).Scheduled > 0),
+    uncovered: open.flatMap(shift =>
+      crew(shift)
+        .filter(one => needsCover(records, one))
+        .map(assignment => ({ assignment, shift }))
+    ),
+    unstaffed: open.filter(shift => crew(shift).length === 0),
+    emptyNextWeek: shiftsIn(records, nextWeek).length === 0 ? nextWeek.from : null,
+  };
+}
