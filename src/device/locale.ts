@@ -17,3 +17,8 @@ export function localeTag(language: Language): string {
   const region = language === "zh" ? null : own?.regionCode;
   return region && /^([A-Z]{2}|\d{3})$/.test(region) ? `${language}-${region}` : language;
 }
+
+/** Follows the phone's region, as its owner's spreadsheet does, whatever the app's language. */
+export function usesDecimalComma(): boolean {
+  return getLocales()[0].decimalSeparator === ",";
+}
