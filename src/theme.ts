@@ -106,6 +106,7 @@ export const palettes: Record<Scheme, Palette> = {
 };
 
 export const space = {
+  hair: 2,
   xs: 4,
   sm: 8,
   md: 12,
@@ -123,6 +124,8 @@ export const measure = {
   control: 48,
   chip: 36,
   fab: 56,
+  /** How far a finger travels before it counts as a swipe. */
+  swipe: 60,
   /** What a list leaves free for the floating tab bar, above the bottom inset. */
   tabBarRoom: 100,
   /** The app is a centred column on a wide window. */

@@ -1,6 +1,7 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider, usePathname } from "expo-router";
+import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider, usePathname } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { useTheme } from "@/hooks/useTheme";
+import { type InterruptedForm, recoverForm } from "@/store/interruptedForm";
 import { dismissOverlays } from "@/store/overlays";
 
 const FORM_ROUTE = /\/(new|edit)$/;
@@ -11,6 +12,12 @@ export function Screens(): ReactElement {
   const pathname = usePathname();
   // A link or the browser's back button can change the screen under an open sheet.
   useEffect(() => dismissOverlays, [pathname]);
+  useEffect(() => {
+    const reopen = (form?: InterruptedForm): void => {
+      if (form) router.navigate(form.draft.id ? `/staff/${form.draft.id}/edit` : "/staff/new");
+    };
+    recoverForm().then(reopen, () => undefined);
+  }, []);
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: canvas } }}>
       <Stack

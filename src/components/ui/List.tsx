@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, ReactNode, Ref } from "react";
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/theme";
 import { useBottomRoom } from "./ScrollBody";
@@ -16,7 +16,8 @@ interface Props<T> extends Pick<
   readonly footer?: ReactNode;
   readonly empty?: ReactNode;
   readonly fab?: boolean;
-  readonly ref?: Ref<FlashListRef<T>>;
+  /** The list returns to its top when this changes, as it should for a new filter. */
+  readonly topOn?: unknown;
 }
 
 // FlashList would otherwise follow the top row as a filter moves it, and hide the rows above.
@@ -31,11 +32,17 @@ export function List<T>({
   footer,
   empty,
   fab,
+  topOn,
   ...props
 }: Props<T>): ReactElement {
   const paddingBottom = useBottomRoom(fab);
+  const list = useRef<FlashListRef<T>>(null);
+  useLayoutEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
+  }, [topOn]);
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}

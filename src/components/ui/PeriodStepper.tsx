@@ -9,6 +9,8 @@ interface Props {
   readonly previousLabel: string;
   readonly nextLabel: string;
   readonly onStep: (step: -1 | 1) => void;
+  /** There is no next period. */
+  readonly atEnd?: boolean;
   /** A button before the "next" arrow. */
   readonly children?: ReactNode;
 }
@@ -19,6 +21,7 @@ export function PeriodStepper({
   previousLabel,
   nextLabel,
   onStep,
+  atEnd,
   children,
 }: Props): ReactElement {
   return (
@@ -35,7 +38,12 @@ export function PeriodStepper({
         ) : null}
       </VStack>
       {children}
-      <IconButton icon="chevron-right" label={nextLabel} onPress={() => onStep(1)} />
+      <IconButton
+        icon="chevron-right"
+        label={nextLabel}
+        disabled={atEnd}
+        onPress={() => onStep(1)}
+      />
     </HStack>
   );
 }

@@ -33,6 +33,11 @@ export function isOvernight({ start, end }: Pick<ShiftTimes, "start" | "end">): 
   return end < start;
 }
 
+/** Works past midnight, or starts in the small hours. One that ends at midnight is an evening. */
+export function isNight(times: ShiftTimes): boolean {
+  return (isOvernight(times) && times.end !== "00:00") || times.start < "04:00";
+}
+
 export function spanOf(times: ShiftTimes): Span {
   let span = spans.get(times);
   if (!span) {
