@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Slice } from "@/components/ui/Bar";
+import { Figure } from "@/components/ui/Figure";
+import { HStack } from "@/components/ui/Stack";
+import { useFormat } from "@/hooks/useSettings";
+import type { Tally } from "@/lib/attendance/tally";
+import { STATUS_LOOK } from "./statusLook";
+import { StatusPill } from "./StatusPill";
+
+export const COUNT_ORDER = ["Confirmed", "Scheduled", "Absent"] as const;
+
+export const headCount = (counts: Tally): number =>
+  counts.Confirmed + counts.Scheduled + counts.Absent;
+
+export function slicesOf(counts: Tally): Slice[] {
+  return COUNT_ORDER.map(status => ({
+    share: counts[status] / (headCount(counts) || 1),
+    tone: STATUS_LOOK[status].tone,
+  }));
+}
+
+export function CountFigures({ counts }: { readonly counts: Tally }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <HStack wrap testID="counts">
+      {COUNT_ORDER.map(status => (
+        <Figure
+          key={status}
+          tone={STATUS_LOOK[status].tone}
+          value={format.number(counts[status])}
+          label={t(`statuses.${status}`)}
+        />
+      ))}
+    </HStack>
+  );
+}
+
+/** `unmarked` flags those still Scheduled, once the shift has ended. */
+export function CountPills({
+  counts,
+  unmarked,
+}: {
+  readonly counts: Tally;
+  readonly unmarked: boolean;
+}): ReactElement {
+  return (
+    <>
+      {COUNT_ORDER.map(status => (
+        <StatusPill key={status} status={status} number={counts[status]} />
+      ))}
+      {unmarked && <StatusPill status="Unmarked" />}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { CallButton } from "@/components/staff/CallButton";
+import { Avatar } from "@/components/ui/Avatar";
+import { Card } from "@/components/ui/Card";
+import { Segmented } from "@/components/ui/Segmented";
+import { HStack, VStack } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useNamer } from "@/hooks/useNamer";
+import { useRecords } from "@/hooks/useRecords";
+import { themedStyles } from "@/hooks/useTheme";
+import { coverOf } from "@/lib/attendance/cover";
+import { mark } from "@/lib/attendance/marks";
+import { ATTENDANCE, type Staff } from "@/lib/records/model";
+import { commit } from "@/store/commit";
+import { corner, measure, space } from "@/theme";
+import { openCoverSheet } from "./CoverSheet";
+import { STATUS_LOOK } from "./statusLook";
+
+interface Props {
+  readonly shiftId: string;
+  readonly person: Staff;
+}
+
+/** Reads its own assignment, so that a mark redraws this row alone. */
+export const RollCallRow = memo(function RollCallRow({
+  shiftId,
+  person,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const nameOf = useNamer();
+  const assignment = useRecords(records =>
+    records.assignments.by("shiftId", shiftId).find(one => one.staffId === person.id)
+  );
+  const cover = useRecords(records =>
+    records.staff.get(assignment && coverOf(records, assignment)?.staffId)
+  );
+  const covered = useRecords(records =>
+    records.staff.get(records.assignments.get(assignment?.coversAssignmentId)?.staffId)
+  );
+  if (!assignment) return null;
+  const name = nameOf(person);
+  const { id } = assignment;
+  const role = t(`roles.${person.role}`);
+  return (
+    <Card compact testID="roll-call-row">
+      <HStack gap="md">
+        <Touchable aria-label={name} onPress={() => router.push(`/staff/${person.id}`)}>
+          <Avatar person={person} size={52} />
+        </Touchable>
+        <VStack gap="none" grow>
+          <Text variant="strong">{name}</Text>
+          <Text variant="detail" ink="second">
+            {person.active ? role : `${role} · ${t("staff.inactive")}`}
+          </Text>
+          {covered && (
+            <Text variant="label" ink="accent">
+              {t("cover.covering", { name: nameOf(covered) })}
+            </Text>
+          )}
+          {cover && (
+            <Text variant="label" ink="good">
+              {t("cover.coveredBy", { name: nameOf(cover) })}
+            </Text>
+          )}
+        </VStack>
+        <HStack gap="xs">
+          <VStack style={styles.coverSlot}>
+            {assignment.status === "Absent" && !cover && (
+              <Touchable
+                aria-label={t("cover.findFor", { name })}
+                onPress={() => void openCoverSheet(id)}
+                style={styles.findCover}
+              >
+                <Text variant="tag" ink="onPrimary" center fixed numberOfLines={2}>
+                  {t("cover.find")}
+                </Text>
+              </Touchable>
+            )}
+          </VStack>
+          <CallButton person={person} />
+        </HStack>
+      </HStack>
+      <Segmented
+        label={name}
+        options={ATTENDANCE.map(value => ({
+          value,
+          label: t(`statuses.${value}`),
+          tone: STATUS_LOOK[value].tone,
+        }))}
+        value={assignment.status}
+        onChange={status =>
+          void commit((records, context) => mark(records, { id, status }, context))
+        }
+      />
+    </Card>
+  );
+});
+
+const useStyles = themedStyles(theme => ({
+  // Kept free on every row, so that marking someone Absent never moves the rows under the thumb.
+  coverSlot: { width: 64, height: measure.target },
+  findCover: {
+    flex: 1,
+    justifyContent: "center",
+    paddingHorizontal: space.xs,
+    borderRadius: corner.md,
+    backgroundColor: theme.primary[0],
+  },
+}));

@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import type { DayMark } from "@/components/ui/DayCell";
+import { DayGrid } from "@/components/ui/DayGrid";
+import { Dot } from "@/components/ui/Dot";
+import { PeriodStepper } from "@/components/ui/PeriodStepper";
+import { HStack } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/hooks/useClock";
+import { useRecords } from "@/hooks/useRecords";
+import { useFormat } from "@/hooks/useSettings";
+import { shiftsIn } from "@/lib/schedule/shifts";
+import { calendarWeeks, type Day, daysIn, isWithin, monthOf, weekOf } from "@/lib/time/days";
+import { space } from "@/theme";
+
+interface Props {
+  readonly period: "week" | "month";
+  readonly date: Day;
+  readonly chosen: Day | null;
+  readonly onChoose: (day: Day) => void;
+  readonly onStep: (step: -1 | 1) => void;
+  readonly onToday: () => void;
+}
+
+/** The date strip or the month grid, with a dot and a count for each day's shifts. */
+export function CalendarCard({
+  period,
+  date,
+  chosen,
+  onChoose,
+  onStep,
+  onToday,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const records = useRecords();
+  const today = useToday();
+  const isMonth = period === "month";
+  const range = isMonth ? monthOf(date) : weekOf(date);
+  const thisYear = range.to.slice(0, 4) === today.slice(0, 4);
+
+  function markOf(day: Day): DayMark {
+    const shifts = records.shifts.by("date", day);
+    const unstaffed = shifts.some(
+      shift => records.assignments.by("shiftId", shift.id).length === 0
+    );
+    return {
+      spoken:
+        shifts.length > 0 ? t("schedule.shifts", { count: shifts.length }) : t("schedule.noShifts"),
+      content: (
+        <HStack gap="xs" style={styles.mark}>
+          {shifts.length > 0 && <Dot tone={unstaffed ? "caution" : "accent"} />}
+          {shifts.length > 0 && (
+            <Text variant="tag" ink="second" fixed>
+              {shifts.length}
+            </Text>
+          )}
+        </HStack>
+      ),
+    };
+  }
+
+  return (
+    <Card compact style={styles.card}>
+      <PeriodStepper
+        title={
+          isMonth ? format.day(date, "month") : format.range(range, thisYear ? "dayMonth" : "date")
+        }
+        detail={t("schedule.shifts", { count: shiftsIn(records, range).length })}
+        previousLabel={t(isMonth ? "common.previousMonth" : "schedule.previousWeek")}
+        nextLabel={t(isMonth ? "common.nextMonth" : "schedule.nextWeek")}
+        onStep={onStep}
+      >
+        {!isWithin(today, range) && (
+          <Button kind="quiet" small label={t("common.today")} onPress={onToday} />
+        )}
+      </PeriodStepper>
+      <DayGrid
+        weeks={isMonth ? calendarWeeks(date) : [daysIn(range)]}
+        month={isMonth ? date : undefined}
+        chosen={chosen}
+        markOf={markOf}
+        onChoose={onChoose}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: space.sm }, mark: { height: 16 } });

@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Avatar } from "@/components/ui/Avatar";
+import { Text } from "@/components/ui/Text";
+import { themedStyles } from "@/hooks/useTheme";
+import type { Staff } from "@/lib/records/model";
+import { corner, space } from "@/theme";
+
+const MOST_FACES = 3;
+const FACE = 26;
+
+/** A few overlapping faces and the head count. */
+export function Faces({ people }: { readonly people: readonly Staff[] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="img" aria-label={t("staff.count", { count: people.length })} style={styles.row}>
+      {people.slice(0, MOST_FACES).map((person, place) => (
+        <View key={place} style={styles.face}>
+          <Avatar person={person} size={FACE} />
+        </View>
+      ))}
+      <View style={styles.count}>
+        <Text variant="label" ink="onPrimary" fixed>
+          {people.length}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(theme => {
+  const rim = { borderRadius: corner.pill, borderWidth: 2, borderColor: theme.card };
+  return {
+    row: { flexDirection: "row", alignItems: "center" },
+    face: { ...rim, marginRight: -space.sm, backgroundColor: theme.card },
+    count: {
+      ...rim,
+      minWidth: FACE + 4,
+      height: FACE + 4,
+      paddingHorizontal: space.xs,
+      alignItems: "center",
+      justifyContent: "center",
+      backgroundColor: theme.primary[0],
+    },
+  };
+});

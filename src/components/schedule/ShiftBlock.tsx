@@ -1,0 +1,99 @@
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CountPills } from "@/components/attendance/Counts";
+import { StatusPill } from "@/components/attendance/StatusPill";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
+import { Pill } from "@/components/ui/Pill";
+import { RowContent } from "@/components/ui/RowContent";
+import { HStack } from "@/components/ui/Stack";
+import { usePhase } from "@/hooks/useClock";
+import { useRecords } from "@/hooks/useRecords";
+import { useFormat } from "@/hooks/useSettings";
+import { themedStyles } from "@/hooks/useTheme";
+import { tally } from "@/lib/attendance/tally";
+import type { Shift } from "@/lib/records/model";
+import { isNight, minutesWorked } from "@/lib/time/span";
+import { corner } from "@/theme";
+import { Faces } from "./Faces";
+import { shiftIcon } from "./shiftIcon";
+
+interface Props {
+  readonly shift: Shift;
+  readonly cautions?: number;
+  /** Shows the three counts before the shift has started, too. */
+  readonly alwaysCounts?: boolean;
+}
+
+function ShiftTile({ shift }: Props): ReactElement {
+  const styles = useStyles();
+  if (!isNight(shift)) return <IconTile icon={shiftIcon(shift)} />;
+  return (
+    <View style={styles.night}>
+      <Icon name="moon" ink="onPrimary" />
+    </View>
+  );
+}
+
+export const ShiftBlock = memo(function ShiftBlock({
+  shift,
+  cautions = 0,
+  alwaysCounts,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const phase = usePhase(shift);
+  const staff = useRecords(records => records.staff);
+  const crew = useRecords(records => records.assignments.by("shiftId", shift.id));
+  const counts = tally(crew);
+  const isEmpty = crew.length === 0;
+  const showsCounts = !isEmpty && (alwaysCounts || phase !== "coming");
+  const absentEarly = !showsCounts && counts.Absent > 0;
+  const unmarked = phase === "ended" && counts.Scheduled > 0;
+  return (
+    <Card
+      compact
+      testID="shift-block"
+      style={isEmpty && styles.empty}
+      onPress={() => router.navigate(`/shift/${shift.id}`)}
+    >
+      <RowContent
+        leading={<ShiftTile shift={shift} />}
+        title={shift.label || t("shift.unnamed")}
+        detail={`${format.times(shift)} · ${t("common.hours", { hours: minutesWorked(shift) / 60 })}`}
+        sample={shift.isSample}
+        status={!isEmpty && <Faces people={crew.flatMap(one => staff.get(one.staffId) ?? [])} />}
+      />
+      {(showsCounts || isEmpty || absentEarly || cautions > 0) && (
+        <HStack gap="xs" wrap>
+          {showsCounts && <CountPills counts={counts} unmarked={unmarked} />}
+          {absentEarly && <StatusPill status="Absent" number={counts.Absent} />}
+          {isEmpty && <Pill tone="caution" icon="user-x" label={t("shift.nobody")} />}
+          {cautions > 0 && (
+            <Pill
+              tone="caution"
+              icon="alert-triangle"
+              label={t("shift.cautions", { count: cautions })}
+            />
+          )}
+        </HStack>
+      )}
+    </Card>
+  );
+});
+
+const useStyles = themedStyles(theme => ({
+  empty: { borderStyle: "dashed", borderColor: theme.tones.caution.text },
+  night: {
+    width: 40,
+    height: 40,
+    borderRadius: corner.md,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: theme.main,
+  },
+}));

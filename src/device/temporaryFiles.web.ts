@@ -1,0 +1,3 @@
+export async function discardTemporary(uri: string): Promise<void> {
+  URL.revokeObjectURL(uri);
+}
