@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { LatestAnnouncements } from "@/components/announcements/LatestAnnouncements";
+import { OperationsSummary } from "@/components/operations/OperationsSummary";
+import { SampleBanner } from "@/components/samples/SampleBanner";
+import { ShiftBlock } from "@/components/schedule/ShiftBlock";
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { RowContent } from "@/components/ui/RowContent";
+import { goToTab } from "@/hooks/navigation";
+import { useNow, useToday } from "@/hooks/useClock";
+import { useRecords } from "@/hooks/useRecords";
+import { overviewAt } from "@/lib/attendance/overview";
+import { ActionTiles } from "./ActionTiles";
+import { CurrentShift } from "./CurrentShift";
+import { NeedsAttention } from "./NeedsAttention";
+import { TodayTotals } from "./TodayTotals";
+
+export function Dashboard(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const overview = overviewAt(useRecords(), useNow());
+  return (
+    <>
+      <SampleBanner />
+      {overview.current.map(shift => (
+        <CurrentShift key={shift.id} shift={shift} />
+      ))}
+      {overview.today.length > 0 ? (
+        <TodayTotals overview={overview} />
+      ) : (
+        <Card onPress={() => goToTab(`/schedule?date=${today}&view=week`)}>
+          <RowContent
+            leading={<IconTile icon="calendar" size={48} />}
+            title={t("home.noShiftsTitle")}
+            detail={t("home.noShiftsBody")}
+          />
+        </Card>
+      )}
+      {overview.today.map(shift => (
+        <ShiftBlock key={shift.id} shift={shift} alwaysCounts />
+      ))}
+      <NeedsAttention overview={overview} />
+      <ActionTiles />
+      <OperationsSummary />
+      <LatestAnnouncements />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { GenerateSamplesButton } from "@/components/samples/GenerateSamplesButton";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { EmptyView } from "@/components/ui/EmptyView";
+
+export function Welcome(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <EmptyView icon="users" title={t("home.welcomeTitle")} body={t("home.welcomeBody")}>
+        <Button
+          icon="user-plus"
+          label={t("staff.add")}
+          onPress={() => router.navigate("/staff/new")}
+        />
+        <GenerateSamplesButton />
+      </EmptyView>
+    </Card>
+  );
+}
