@@ -11,20 +11,25 @@ import { LANGUAGE_NAMES } from "@/i18n/languages";
 import { type Language, LANGUAGES } from "@/lib/records/model";
 import { corner, measure, space } from "@/theme";
 
-export function LanguageSheet({
-  onPick,
-}: {
+interface Props {
+  readonly title?: string;
+  /** The app's language, unless another is being chosen. */
+  readonly value?: Language;
   readonly onPick: (language: Language) => void;
-}): ReactElement {
+}
+
+export function LanguageSheet({ title, value, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const current = useSettings().language;
+  const own = useSettings().language;
+  const current = value ?? own;
+  const heading = title ?? t("settings.language");
   // Only the system's typeface has the letters of all ten names.
   const anyScript = { ...useTheme(), typeface: "system" } as const;
   return (
-    <Sheet title={t("settings.language")}>
+    <Sheet title={heading}>
       <ThemeContext value={anyScript}>
-        <VStack gap="none" role="radiogroup" aria-label={t("settings.language")}>
+        <VStack gap="none" role="radiogroup" aria-label={heading}>
           {LANGUAGES.map(language => (
             <Touchable
               key={language}

@@ -1,16 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { LanguageSheet } from "@/components/settings/LanguageSheet";
 import { ActionRow } from "@/components/ui/ActionRow";
-import { ChipGroup } from "@/components/ui/ChipGroup";
-import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { LANGUAGE_NAMES } from "@/i18n/languages";
-import { type Language, LANGUAGES } from "@/lib/records/model";
+import type { Language } from "@/lib/records/model";
 import { present } from "@/store/overlays";
 import { chooseShareLanguage } from "@/store/shareChoices";
 import { useWording } from "./useWording";
-
-const OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
 
 /** The crew may not read the supervisor's language. */
 export function LanguageRow(): ReactElement {
@@ -19,9 +16,7 @@ export function LanguageRow(): ReactElement {
   const title = t("sharing.language");
   const choose = async (): Promise<void> => {
     const chosen = await present<Language>(close => (
-      <Sheet title={title}>
-        <ChipGroup wrap label={title} options={OPTIONS} value={language} onChange={close} />
-      </Sheet>
+      <LanguageSheet title={title} value={language} onPick={close} />
     ));
     if (chosen) await chooseShareLanguage(chosen);
   };

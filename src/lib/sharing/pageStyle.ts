@@ -29,7 +29,8 @@ th p { font-weight: normal; }
 .marked { padding-left: ${GRID.mark}em; }
 .marked b { float: left; margin-left: -${GRID.mark}em; }
 .Scheduled b { font-weight: normal; }
-.Absent bdi { text-decoration: line-through; text-decoration-color: #777; }
+.Absent { background: #dcdcdc; }
+.plain { padding-left: ${GRID.mark}em; text-indent: -${GRID.mark}em; }
 @media screen {
   section { width: ${PAPER_ON_SCREEN.width}px; min-height: ${PAPER_ON_SCREEN.height}px;
     padding: ${(PAPER_ON_SCREEN.width - WIDTH) / 2}px; background: #fff; }

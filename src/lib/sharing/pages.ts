@@ -8,7 +8,7 @@ export const GRID = {
   padding: 3,
   /** What a page has left for rows, below its title and the days. */
   room: 628,
-  /** A status mark's width, in ems. */
+  /** The room for a status mark, or else the indent of a name's second line, in ems. */
   mark: 1.15,
 } as const;
 
@@ -36,8 +36,8 @@ export interface Layout {
   readonly pages: readonly (readonly RowPart[])[];
 }
 
-function breakPages(rows: readonly WeekRow[], size: TypeSize, marks: boolean): Layout {
-  const nameEms = (GRID.dayColumn - FRAME) / size.font - (marks ? GRID.mark : 0);
+function breakPages(rows: readonly WeekRow[], size: TypeSize): Layout {
+  const nameEms = (GRID.dayColumn - FRAME) / size.font - GRID.mark;
   const labelEms = (GRID.shiftColumn - FRAME) / size.font / BOLD;
   const counted = new Map<string, number>();
   const linesOf = ({ name }: Entry): number => {
@@ -90,8 +90,8 @@ function breakPages(rows: readonly WeekRow[], size: TypeSize, marks: boolean): L
  * Breaks pages here because iOS does not repeat a table's headings. Takes the largest type that
  * needs no more pages than the smallest.
  */
-export function layOut(rows: readonly WeekRow[], marks: boolean): Layout {
-  return TYPE_SIZES.map(size => breakPages(rows, size, marks)).reduce((best, next) =>
+export function layOut(rows: readonly WeekRow[]): Layout {
+  return TYPE_SIZES.map(size => breakPages(rows, size)).reduce((best, next) =>
     next.pages.length < best.pages.length ? next : best
   );
 }

@@ -34,7 +34,7 @@ function rowHtml(row: RowPart, statuses: boolean, { t }: Wording): string {
   const entryHtml = ({ name, status }: Entry): string =>
     statuses
       ? `<p class="marked ${status}"><b>${MARKS[status]}</b><bdi>${escape(name)}</bdi></p>`
-      : `<p><bdi>${escape(name)}</bdi></p>`;
+      : `<p class="plain"><bdi>${escape(name)}</bdi></p>`;
   const cells = row.cells.map(cell => {
     if (!cell) return `<td class="off"></td>`;
     if (cell.length === 0) return `<td class="note">${escape(t("sharing.nobody"))}</td>`;
@@ -56,7 +56,7 @@ export function scheduleDocument(
   const days = daysIn(week);
   const { shifts, samples } = realFirst(shiftsIn(records, week));
   const rows = weekRows(records, shifts, days, wallMinute(madeAt), wording);
-  const { size, pages } = layOut(rows, statuses);
+  const { size, pages } = layOut(rows);
 
   const title = escape(weekTitle(wording, week));
   const made = escape(t("sharing.made", { moment: format.moment(madeAt) }));
