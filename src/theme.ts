@@ -40,7 +40,7 @@ export interface Theme extends Palette {
 const lightTone = (text: string, solid: string): ToneColors => ({
   text,
   solid,
-  tint: `${solid}1a`,
+  tint: `${solid}18`,
 });
 const darkTone = (text: string, solid = text): ToneColors => ({ text, solid, tint: `${solid}2e` });
 
@@ -92,7 +92,7 @@ export const palettes: Record<Scheme, Palette> = {
     tones: {
       good: darkTone("#00e68a"),
       caution: darkTone("#ffb020"),
-      bad: darkTone("#ff758c"),
+      bad: darkTone("#ff758c", "#ff4d6a"),
       neutral: darkTone("#00b4ff"),
       accent: darkTone("#1fb0e0", "#0099cc"),
       muted: darkTone("#b0aa9f", "#90897d"),

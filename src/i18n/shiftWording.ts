@@ -27,15 +27,18 @@ export function shiftWording(
       day: format.day(shift.date, "short"),
       times: format.times(shift),
     });
+  function cautionText(caution: Caution): string {
+    if (caution.kind === "longRun") return t("caution.longRun", { days: caution.days });
+    return caution.hours === 0
+      ? t("caution.noRest")
+      : t(`caution.${caution.kind}`, { hours: caution.hours });
+  }
   return {
     title,
     full,
     when: shift => `${format.day(shift.date, "short")} · ${format.times(shift)}`,
     caution(caution, person) {
-      const text =
-        caution.kind === "longRun"
-          ? t("caution.longRun", { days: caution.days })
-          : t(`caution.${caution.kind}`, { hours: caution.hours });
+      const text = cautionText(caution);
       return person ? t("caution.forPerson", { name: nameOf(person), caution: text }) : text;
     },
     refusal(refusal) {

@@ -40,6 +40,9 @@ type Plan = Record<DocumentName, readonly (Part | Draft)[]>;
 // iOS keeps a value of up to 1,024 characters in a shared index, where a kill can lose it.
 const OWN_FILE_LENGTH = 1025;
 
+/** More parts than the largest backup makes, so a run of this many unused keys is the end. */
+const PROBE_RUN = 1500;
+
 const keysOf = (layout: Layout): PartKeys =>
   perDocument(name => layout[name].map(part => part.key));
 const listKeys = (keys: PartKeys): string[] => Object.values(keys).flat();
@@ -106,8 +109,21 @@ export function createRepository(store: KeyValueStore): Repository {
     await sweep();
   }
 
-  /** Gives each draft a key that holds nothing of value. `found` collects unreadable leftovers. */
-  async function placeDrafts(plan: Plan, found: string[]): Promise<[Layout, Map<string, string>]> {
+  /** With no manifest to name them, the old parts are found by trying keys: storage has no listing. */
+  async function probeKeys(): Promise<Set<string>> {
+    const found = new Set<string>();
+    for (const name of DOCUMENTS) {
+      for (let first = 0, before = -1; found.size > before; first += PROBE_RUN) {
+        before = found.size;
+        const keys = Array.from({ length: PROBE_RUN }, (_, step) => partKey(name, first + step));
+        await Promise.all(keys.map(async key => (await exists(key)) && found.add(key)));
+      }
+    }
+    return found;
+  }
+
+  /** Gives each draft a key that is not in use. */
+  function placeDrafts(plan: Plan): [Layout, Map<string, string>] {
     const writes = new Map<string, string>();
     const next = perDocument((): Part[] => []);
     for (const name of DOCUMENTS) {
@@ -118,10 +134,7 @@ export function createRepository(store: KeyValueStore): Repository {
           continue;
         }
         let key = partKey(name, number++);
-        while (liveKeys.has(key) || (!layout && (await exists(key)))) {
-          if (!liveKeys.has(key)) found.push(key);
-          key = partKey(name, number++);
-        }
+        while (liveKeys.has(key)) key = partKey(name, number++);
         writes.set(key, part.json);
         next[name].push({ key, records: part.records });
       }
@@ -131,8 +144,8 @@ export function createRepository(store: KeyValueStore): Repository {
 
   /** Writes the drafts under spare keys, then switches the manifest: the one commit point. */
   async function switchTo(plan: Plan, onProgress?: OnProgress): Promise<void> {
-    const found: string[] = [];
-    const [next, writes] = await placeDrafts(plan, found);
+    if (!layout && liveKeys.size === 0) liveKeys = await probeKeys();
+    const [next, writes] = placeDrafts(plan);
     const nextKeys = new Set(listKeys(keysOf(next)));
     const retired = [...liveKeys].filter(key => !nextKeys.has(key));
     if (layout && !hasManifest) {
@@ -141,7 +154,7 @@ export function createRepository(store: KeyValueStore): Repository {
     }
     unswept = [...new Set([...unswept, ...writes.keys(), ...retired])];
     try {
-      await write(SWEEP_KEY, JSON.stringify([...unswept, ...found]));
+      await write(SWEEP_KEY, JSON.stringify(unswept));
       let written = 0;
       for (const [key, json] of writes) {
         await write(key, json);
@@ -149,7 +162,6 @@ export function createRepository(store: KeyValueStore): Repository {
       }
       await write(MANIFEST_KEY, writeManifest(keysOf(next)));
       [layout, liveKeys, hasManifest] = [next, nextKeys, true];
-      unswept.push(...found);
     } finally {
       await sweep();
     }

@@ -74,3 +74,27 @@ export function aWarehouse(data = {}, at = "2027-03-01T07:00") {
   };
   return warehouse;
 }
+
+/** A shift form's values: aDraft("2027-03-01", "08:00-16:00", [mai]) */
+export const aDraft = (date, times, people = [], more = {}) => ({
+  date,
+  start: times.slice(0, 5),
+  end: times.slice(6),
+  label: "",
+  notes: "",
+  staffIds: people.map(person => person.id),
+  ...more,
+});
+
+/** Shifts and their assignments from rows of [date, times, people, shift fields]. A person may be [person, status]. */
+export function aPlan(rows) {
+  const shifts = rows.map(([date, times, , more]) => aShift(date, times, more));
+  const crews = rows.map(([, , people = []]) => people.map(one => [one].flat()));
+  return {
+    staff: [...new Set(crews.flat().map(([person]) => person))],
+    shifts,
+    assignments: crews.flatMap((crew, row) =>
+      crew.map(([person, status]) => anAssignment(shifts[row], person, status))
+    ),
+  };
+}

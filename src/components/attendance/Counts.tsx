@@ -6,7 +6,6 @@ import { HStack } from "@/components/ui/Stack";
 import { useFormat } from "@/hooks/useSettings";
 import type { Tally } from "@/lib/attendance/tally";
 import { STATUS_LOOK } from "./statusLook";
-import { StatusPill } from "./StatusPill";
 
 export const COUNT_ORDER = ["Confirmed", "Scheduled", "Absent"] as const;
 
@@ -34,23 +33,5 @@ export function CountFigures({ counts }: { readonly counts: Tally }): ReactEleme
         />
       ))}
     </HStack>
-  );
-}
-
-/** `unmarked` flags those still Scheduled, once the shift has ended. */
-export function CountPills({
-  counts,
-  unmarked,
-}: {
-  readonly counts: Tally;
-  readonly unmarked: boolean;
-}): ReactElement {
-  return (
-    <>
-      {COUNT_ORDER.map(status => (
-        <StatusPill key={status} status={status} number={counts[status]} />
-      ))}
-      {unmarked && <StatusPill status="Unmarked" />}
-    </>
   );
 }

@@ -6,6 +6,7 @@ import { CallButton } from "@/components/staff/CallButton";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Avatar } from "@/components/ui/Avatar";
 import { EmptyView } from "@/components/ui/EmptyView";
+import { Icon } from "@/components/ui/Icon";
 import { List } from "@/components/ui/List";
 import { Pill } from "@/components/ui/Pill";
 import { Sheet } from "@/components/ui/Sheet";
@@ -13,6 +14,7 @@ import { HStack, VStack } from "@/components/ui/Stack";
 import { useBusy } from "@/hooks/useBusy";
 import { useNamer } from "@/hooks/useNamer";
 import { useRecords } from "@/hooks/useRecords";
+import { useFormat } from "@/hooks/useSettings";
 import { useShiftWording } from "@/hooks/useShiftWording";
 import { useStaffByName } from "@/hooks/useStaffByName";
 import { type Candidate, type CoverSearch, findCover } from "@/lib/attendance/cover";
@@ -29,22 +31,27 @@ function CandidateRow({
   readonly onPick: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { person, hours, cautions, sameRole, absentThatDay } = candidate;
+  const format = useFormat();
+  const { person, hours, rested, alsoWorks, sameRole, absentThatDay } = candidate;
   return (
-    <HStack testID="candidate">
+    <HStack gap="md" testID="candidate">
       <VStack grow>
         <ActionRow
           leading={<Avatar person={person} />}
           title={useNamer()(person)}
           detail={`${t(`roles.${person.role}`)} · ${t("picker.weekHours", { hours })}`}
           sample={person.isSample}
-          trailing={null}
+          trailing={<Icon name="plus-circle" size={22} ink="accent" />}
           onPress={onPick}
         >
           <FitPills fit={candidate}>
             {absentThatDay && <Pill tone="bad" label={t("cover.absentThatDay")} />}
-            {!absentThatDay && cautions.length === 0 && (
-              <Pill tone="good" label={t("cover.rested")} />
+            {rested && <Pill tone="good" label={t("cover.rested")} />}
+            {alsoWorks && (
+              <Pill
+                tone="caution"
+                label={t("cover.alsoWorks", { times: format.times(alsoWorks) })}
+              />
             )}
             {sameRole && <Pill tone="neutral" label={t("cover.sameRole")} />}
           </FitPills>

@@ -47,15 +47,12 @@ export const RollCallRow = memo(function RollCallRow({
   const role = t(`roles.${person.role}`);
   return (
     <Card compact testID="roll-call-row">
-      <HStack gap="md">
+      <HStack gap="md" top>
         <Touchable aria-label={name} onPress={() => router.push(`/staff/${person.id}`)}>
-          <Avatar person={person} size={52} />
+          <Avatar person={person} size={56} />
         </Touchable>
         <VStack gap="none" grow>
           <Text variant="strong">{name}</Text>
-          <Text variant="detail" ink="second">
-            {person.active ? role : `${role} · ${t("staff.inactive")}`}
-          </Text>
           {covered && (
             <Text variant="label" ink="accent">
               {t("cover.covering", { name: nameOf(covered) })}
@@ -66,23 +63,24 @@ export const RollCallRow = memo(function RollCallRow({
               {t("cover.coveredBy", { name: nameOf(cover) })}
             </Text>
           )}
-        </VStack>
-        <HStack gap="xs">
-          <VStack style={styles.coverSlot}>
+          <HStack gap="xs" top style={styles.actionLine}>
+            <Text variant="detail" ink="second" fixed numberOfLines={2} style={styles.role}>
+              {person.active ? role : `${role} · ${t("staff.inactive")}`}
+            </Text>
             {assignment.status === "Absent" && !cover && (
               <Touchable
                 aria-label={t("cover.findFor", { name })}
                 onPress={() => void openCoverSheet(id)}
                 style={styles.findCover}
               >
-                <Text variant="tag" ink="onPrimary" center fixed numberOfLines={2}>
+                <Text variant="label" ink="onPrimary" center fixed numberOfLines={2}>
                   {t("cover.find")}
                 </Text>
               </Touchable>
             )}
-          </VStack>
-          <CallButton person={person} />
-        </HStack>
+            <CallButton person={person} />
+          </HStack>
+        </VStack>
       </HStack>
       <Segmented
         label={name}
@@ -101,12 +99,14 @@ export const RollCallRow = memo(function RollCallRow({
 });
 
 const useStyles = themedStyles(theme => ({
-  // Kept free on every row, so that marking someone Absent never moves the rows under the thumb.
-  coverSlot: { width: 64, height: measure.target },
+  // The same height on every row, so that marking someone Absent never moves the rows below.
+  actionLine: { height: measure.target },
+  role: { flex: 1 },
   findCover: {
-    flex: 1,
+    height: measure.target,
+    maxWidth: "55%",
     justifyContent: "center",
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
     borderRadius: corner.md,
     backgroundColor: theme.primary[0],
   },

@@ -38,7 +38,7 @@ export function Dashboard(): ReactElement {
         </Card>
       )}
       {overview.today.map(shift => (
-        <ShiftBlock key={shift.id} shift={shift} alwaysCounts />
+        <ShiftBlock key={shift.id} shift={shift} allCounts />
       ))}
       <NeedsAttention overview={overview} />
       <ActionTiles />

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CountPills } from "@/components/attendance/Counts";
+import { COUNT_ORDER } from "@/components/attendance/Counts";
 import { StatusPill } from "@/components/attendance/StatusPill";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
@@ -14,7 +14,7 @@ import { usePhase } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
 import { themedStyles } from "@/hooks/useTheme";
-import { tally } from "@/lib/attendance/tally";
+import { shownStatus, tally } from "@/lib/attendance/tally";
 import type { Shift } from "@/lib/records/model";
 import { isNight, minutesWorked } from "@/lib/time/span";
 import { corner } from "@/theme";
@@ -24,8 +24,8 @@ import { shiftIcon } from "./shiftIcon";
 interface Props {
   readonly shift: Shift;
   readonly cautions?: number;
-  /** Shows the three counts before the shift has started, too. */
-  readonly alwaysCounts?: boolean;
+  /** Shows all three counts, zeros included. */
+  readonly allCounts?: boolean;
 }
 
 function ShiftTile({ shift }: Props): ReactElement {
@@ -41,7 +41,7 @@ function ShiftTile({ shift }: Props): ReactElement {
 export const ShiftBlock = memo(function ShiftBlock({
   shift,
   cautions = 0,
-  alwaysCounts,
+  allCounts,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -51,8 +51,11 @@ export const ShiftBlock = memo(function ShiftBlock({
   const crew = useRecords(records => records.assignments.by("shiftId", shift.id));
   const counts = tally(crew);
   const isEmpty = crew.length === 0;
-  const showsCounts = !isEmpty && (alwaysCounts || phase !== "coming");
-  const absentEarly = !showsCounts && counts.Absent > 0;
+  // An early absence matters to the plan. The other counts say little until the shift starts.
+  const telling = COUNT_ORDER.filter(
+    status => counts[status] > 0 && (phase !== "coming" || status === "Absent")
+  );
+  const shown = allCounts && !isEmpty ? COUNT_ORDER : telling;
   const unmarked = phase === "ended" && counts.Scheduled > 0;
   return (
     <Card
@@ -68,10 +71,16 @@ export const ShiftBlock = memo(function ShiftBlock({
         sample={shift.isSample}
         status={!isEmpty && <Faces people={crew.flatMap(one => staff.get(one.staffId) ?? [])} />}
       />
-      {(showsCounts || isEmpty || absentEarly || cautions > 0) && (
+      {(shown.length > 0 || isEmpty || cautions > 0) && (
         <HStack gap="xs" wrap>
-          {showsCounts && <CountPills counts={counts} unmarked={unmarked} />}
-          {absentEarly && <StatusPill status="Absent" number={counts.Absent} />}
+          {shown.map(status => (
+            <StatusPill
+              key={status}
+              status={allCounts ? status : shownStatus(status, phase)}
+              number={counts[status]}
+            />
+          ))}
+          {allCounts && unmarked && <StatusPill status="Unmarked" />}
           {isEmpty && <Pill tone="caution" icon="user-x" label={t("shift.nobody")} />}
           {cautions > 0 && (
             <Pill

@@ -51,10 +51,16 @@ export function DayCell({ day, chosen, dim, mark, onPress }: Props): ReactElemen
 }
 
 const useStyles = themedStyles(theme => ({
-  cell: { flex: 1, minHeight: measure.target, alignItems: "center", paddingVertical: 3, gap: 2 },
+  cell: {
+    flex: 1,
+    minHeight: measure.target,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingVertical: 3,
+  },
   circle: {
-    width: 36,
-    height: 36,
+    width: 32,
+    height: 32,
     borderRadius: corner.pill,
     alignItems: "center",
     justifyContent: "center",

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useFormat } from "@/hooks/useSettings";
+import { themedStyles } from "@/hooks/useTheme";
 import type { Day } from "@/lib/time/days";
 import { DayCell, type DayMark } from "./DayCell";
 import { Text } from "./Text";
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function DayGrid({ weeks, month, chosen, markOf, onChoose }: Props): ReactElement {
+  const styles = useStyles();
   const format = useFormat();
   // Keyed by position, so that stepping to another week reuses the cells.
   return (
@@ -36,7 +38,7 @@ export function DayGrid({ weeks, month, chosen, markOf, onChoose }: Props): Reac
         ))}
       </View>
       {weeks.map((week, row) => (
-        <View key={row} style={styles.week}>
+        <View key={row} style={[styles.week, markOf && row > 0 && styles.ruled]}>
           {week.map((day, column) => (
             <DayCell
               key={column}
@@ -53,4 +55,9 @@ export function DayGrid({ weeks, month, chosen, markOf, onChoose }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ week: { flexDirection: "row" }, weekday: { flex: 1 } });
+const useStyles = themedStyles(theme => ({
+  week: { flexDirection: "row" },
+  // Without a line, a day's mark could be read as belonging to the day beneath it.
+  ruled: { borderTopWidth: 1, borderColor: theme.border },
+  weekday: { flex: 1 },
+}));

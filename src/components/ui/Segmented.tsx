@@ -53,7 +53,7 @@ const useStyles = themedStyles(theme => ({
   },
   segment: {
     flexGrow: 1,
-    minWidth: "25%",
+    minWidth: "28%",
     maxWidth: "100%",
     minHeight: measure.target,
     justifyContent: "center",

@@ -1,4 +1,4 @@
-import type { Assignment, Staff } from "@/lib/records/model";
+import type { Assignment, Shift, Staff } from "@/lib/records/model";
 import type { Records } from "@/lib/records/records";
 import { refusePlacement } from "@/lib/schedule/assignments";
 import { rosterAround } from "@/lib/schedule/roster";
@@ -17,6 +17,9 @@ export function needsCover(records: Records, assignment: Assignment): boolean {
 
 export interface Candidate extends Fit {
   readonly person: Staff;
+  /** No caution, and no other shift that day. */
+  readonly rested: boolean;
+  readonly alsoWorks?: Shift;
   readonly sameRole: boolean;
   readonly absentThatDay: boolean;
 }
@@ -34,6 +37,7 @@ export interface CoverSearch {
 
 const ranks = (one: Candidate): number[] => [
   Number(one.absentThatDay),
+  Number(!one.rested),
   one.cautions.length,
   Number(!one.sameRole),
   one.hours,
@@ -67,14 +71,15 @@ export function findCover(
     } else if (refusal) {
       unavailable.inactive += 1;
     } else {
-      const absentThatDay = duties.some(
-        duty => duty.shift.date === shift.date && duty.assignment.status === "Absent"
-      );
+      const thatDay = duties.filter(duty => duty.shift.date === shift.date);
+      const fit = fitOf(duties, shift.date, [shift]);
       free.push({
-        ...fitOf(duties, shift.date, [shift]),
+        ...fit,
         person,
+        rested: fit.cautions.length === 0 && thatDay.length === 0,
         sameRole: person.role === role,
-        absentThatDay,
+        absentThatDay: thatDay.some(duty => duty.assignment.status === "Absent"),
+        alsoWorks: thatDay.find(duty => duty.assignment.status !== "Absent")?.shift,
       });
     }
   }

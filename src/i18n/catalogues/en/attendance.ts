@@ -18,6 +18,7 @@ export const attendance = {
     coveredBy: "Covered by {{name}}",
     added: "{{name}} is covering",
     rested: "Rested",
+    alsoWorks: "Also works {{times}} that day",
     sameRole: "Same role",
     absentThatDay: "Absent that day",
     nobodyFree: "Nobody is free",

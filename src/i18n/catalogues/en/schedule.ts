@@ -12,7 +12,7 @@ export const schedule = {
     noShifts: "No shifts",
     badDate: "The date in this link does not exist.",
     emptyWeekTitle: "No shifts this week",
-    emptyWeekCopy: "Start from an earlier week, or add shifts one by one.",
+    emptyWeekCopy: "Copy an earlier week, or start afresh.",
     emptyWeekAdd: "Add the first shift. Next week you can copy it in two taps.",
     exportPdf: "Export PDF",
     weekActions: "Week actions",
@@ -97,6 +97,7 @@ export const schedule = {
   },
   caution: {
     shortRest: "Only {{hours, number(maximumFractionDigits: 2)}} h of rest",
+    noRest: "No rest between shifts",
     longWeek: "{{hours, number(maximumFractionDigits: 2)}} h in the week",
     longRun: "{{days, number}} days in a row",
     forPerson: "{{name}}: {{caution}}",
