@@ -90,3 +90,23 @@ test("an empty week prints one page that says so", async ({ app, page, browser }
   const pages = await printAndRead(browser, (await lastPrint()).html, info.outputPath("week.pdf"));
   expect(pages.map(({ text }) => text)).toEqual([expect.stringContaining("No shifts")]);
 });
+
+test("the week's PDF is 2 taps from Schedule", async ({ app, page }) => {
+  const lastPrint = await catchPrints(page);
+  await app.launch({ data: aWeekOf(HARD_NAMES), url: "/schedule" });
+  await app.tap("Share");
+  await app.tap(/^Share as PDF/);
+  expect((await lastPrint()).html).toContain(`<h1>${TITLE}</h1>`);
+  expect(app.taps).toBe(2);
+});
+
+test("a browser that cannot share copies the week's text", async ({ app, page, context }) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await page.addInitScript(() => delete Navigator.prototype.share);
+  await app.launch({ data: aWeekOf(HARD_NAMES), url: "/schedule" });
+  await app.tap("Share");
+  await app.tap(/^Share as text/);
+  await expect(app.toast()).toContainText("Copied");
+  const text = await page.evaluate(() => navigator.clipboard.readText());
+  expect(text).toContain(`${TITLE}\n\n■ Mon 1 Mar\n06:00–14:00 Morning\n`);
+});

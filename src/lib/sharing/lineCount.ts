@@ -12,8 +12,13 @@ const WIDTHS: readonly (readonly [RegExp, number])[] = [
 ];
 const WIDEST = 1.3;
 
-const widthOf = (letter: string): number =>
-  WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? WIDEST;
+const known = new Map<string, number>();
+
+function widthOf(letter: string): number {
+  const width = known.get(letter) ?? WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? WIDEST;
+  known.set(letter, width);
+  return width;
+}
 
 /** Hangul must stay composed, and other accents come apart so that only the letter is counted. */
 const lettersOf = (word: string): string[] => [
