@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SamplesNotice } from "@/components/sharing/SamplesNotice";
 import { RoleChips } from "@/components/staff/RoleChips";
@@ -41,6 +41,8 @@ export function ReportScreen({ range, onRange }: Props): ReactElement {
   const report = fault ? null : buildReport(records, { range, role, now });
   const rows = report ? sortedRows(report.rows, staff, order) : [];
   const filled = rows.length > 0 ? report : null;
+  // The people start below the fold, so the totals do not wait for them to be drawn.
+  const showsPeople = useDeferredValue(true, false);
   return (
     <Screen
       title={t("report.title")}
@@ -49,7 +51,7 @@ export function ReportScreen({ range, onRange }: Props): ReactElement {
       footer={filled && <ExportButtons report={filled} rows={rows} />}
     >
       <List
-        items={rows}
+        items={showsPeople ? rows : []}
         keyOf={row => row.person.id}
         renderRow={row => <PersonFigures row={row} />}
         header={
@@ -66,12 +68,14 @@ export function ReportScreen({ range, onRange }: Props): ReactElement {
                 <UnmarkedRow report={filled} />
                 <TrendChart report={filled} />
                 <SectionLabel>{t("report.people", { count: rows.length })}</SectionLabel>
-                <SortChips order={order} onChange={setOrder} />
+                {showsPeople && <SortChips order={order} onChange={setOrder} />}
               </>
             )}
           </>
         }
-        empty={report && <NothingToCount report={report} onAllRoles={() => setRole(null)} />}
+        empty={
+          report && !filled && <NothingToCount report={report} onAllRoles={() => setRole(null)} />
+        }
       />
     </Screen>
   );

@@ -12,6 +12,8 @@ import { trendOf, worstBar } from "@/lib/report/trend";
 import { corner, space } from "@/theme";
 
 const HEIGHT = 84;
+/** The percentage of the width that the bars take, between their gaps. */
+const BAR_SHARE = 68;
 /** Up to so many bars are each wide enough for a label. */
 const FEW = 7;
 
@@ -30,6 +32,7 @@ export function TrendChart({ report }: { readonly report: Report }): ReactElemen
         absent: worst.Absent,
       })
     : t("report.noAbsences");
+  const width = `${BAR_SHARE / bars.length}%` as const;
   const few = bars.length <= FEW;
   const { from, to } = report.range;
   const middle = bars[Math.floor(bars.length / 2)]?.range.from ?? from;
@@ -57,18 +60,19 @@ export function TrendChart({ report }: { readonly report: Report }): ReactElemen
         <VStack gap="xs" grow>
           <View style={styles.plot}>
             {bars.map(bar => (
-              <View key={bar.range.from} style={styles.slot}>
-                <View style={[styles.bar, bar.total === 0 && styles.none]}>
-                  {COUNTED.filter(status => bar[status] > 0).map(status => (
-                    <View
-                      key={status}
-                      style={{
-                        height: (HEIGHT * bar[status]) / tallest,
-                        backgroundColor: tones[STATUS_LOOK[status].tone].solid,
-                      }}
-                    />
-                  ))}
-                </View>
+              <View
+                key={bar.range.from}
+                style={[styles.bar, bar.total === 0 && styles.none, { width }]}
+              >
+                {COUNTED.filter(status => bar[status] > 0).map(status => (
+                  <View
+                    key={status}
+                    style={{
+                      height: (HEIGHT * bar[status]) / tallest,
+                      backgroundColor: tones[STATUS_LOOK[status].tone].solid,
+                    }}
+                  />
+                ))}
               </View>
             ))}
           </View>
@@ -94,11 +98,14 @@ export function TrendChart({ report }: { readonly report: Report }): ReactElemen
 
 const useStyles = themedStyles(theme => ({
   scale: { height: HEIGHT, justifyContent: "space-between", alignItems: "flex-end" },
-  plot: { height: HEIGHT, flexDirection: "row", alignItems: "flex-end" },
+  plot: {
+    height: HEIGHT,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "space-around",
+  },
   slot: { flex: 1 },
   bar: {
-    alignSelf: "center",
-    width: "68%",
     maxWidth: space.xxl,
     flexDirection: "column-reverse",
     borderRadius: corner.xs,

@@ -1,10 +1,8 @@
 import fc from "fast-check";
-import { attendanceRate, tally } from "@/lib/attendance/tally";
+import { personMonth } from "@/lib/attendance/personMonth";
 import { ATTENDANCE, ROLES } from "@/lib/records/model";
 import { trendOf } from "@/lib/report/trend";
-import { dutiesIn } from "@/lib/schedule/shifts";
-import { plusDays } from "@/lib/time/days";
-import { phaseOf } from "@/lib/time/span";
+import { monthOf, plusDays } from "@/lib/time/days";
 import { anAssignment, aPerson, aShift } from "../../support/builders";
 import { reportOn } from "../../support/reports";
 
@@ -59,14 +57,16 @@ function recount({ shifts, assignments }, person, { from, to }, at) {
 const numberIn = cell => parseFloat(cell.replace(",", "."));
 const sumOf = (items, pick) => items.reduce((sum, item) => sum + pick(item), 0);
 
-test("the report, its chart, a person's tally and both files agree with a plain recount", () => {
+test("the report, its chart, a person's page and both files agree with a plain recount", () => {
   fc.assert(
     fc.property(cases, ({ zone, people, plans, ends: [from, to], at, role, decimalComma }) => {
       setTimeZone(zone);
       const staff = people.map((more, place) => aPerson(`Worker ${place}`, more));
       const shifts = plans.map(({ date, times }) => aShift(date, times.join("-")));
       const assignments = plans.flatMap(({ marks }, turn) =>
-        marks.flatMap((mark, place) => (mark ? [anAssignment(shifts[turn], staff[place], mark)] : []))
+        marks.flatMap((mark, place) =>
+          mark ? [anAssignment(shifts[turn], staff[place], mark)] : []
+        )
       );
       const data = { staff, shifts, assignments };
       const range = { from, to };
@@ -99,10 +99,11 @@ test("the report, its chart, a person's tally and both files agree with a plain 
         expect(["Confirmed", "Absent", "Unmarked"].map(having)).toEqual(counts);
         expect(sumOf(own, line => numberIn(line.Hours))).toBeCloseTo(row.minutes / 60, 2);
 
-        const started = dutiesIn(report.records, person.id, range).filter(
-          ({ shift }) => phaseOf(shift, report.now) !== "coming"
-        );
-        expect(attendanceRate(tally(started.map(duty => duty.assignment)))).toBe(row.rate);
+        const { Confirmed: came, Absent: missed, rate } = recount(data, person, monthOf(from), at);
+        expect(personMonth(report.records, person.id, from, report.now)).toMatchObject({
+          counts: { Confirmed: came, Absent: missed },
+          rate,
+        });
       }
     }),
     { seed: 2027, numRuns: 200 }
