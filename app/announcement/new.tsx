@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { AnnouncementForm } from "@/components/announcements/AnnouncementForm";
+
+export default function NewAnnouncementPage(): ReactElement {
+  return <AnnouncementForm />;
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { CheckForm } from "@/components/operations/inventory/CheckForm";
+
+export default function NewCheckPage(): ReactElement {
+  return <CheckForm />;
+}

@@ -1,0 +1,21 @@
+import { type Href, router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { EmptyView } from "@/components/ui/EmptyView";
+
+export function NoItems({ editPage }: { readonly editPage: Href | null }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyView icon="list" title={t("operations.noItems")}>
+      {editPage && (
+        <Button
+          kind="secondary"
+          icon="plus"
+          label={t("operations.addItem")}
+          onPress={() => router.navigate(editPage)}
+        />
+      )}
+    </EmptyView>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { LiveEntries, Meaning } from "@/components/operations/liveEntries";
+import { RESULT_TONES } from "@/components/operations/looks";
+import { QuantityField, QuantityProblem } from "@/components/operations/QuantityField";
+import { Card } from "@/components/ui/Card";
+import { Pill } from "@/components/ui/Pill";
+import { RowContent } from "@/components/ui/RowContent";
+import { HStack } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import { useCramped } from "@/hooks/useCramped";
+import { useRecords } from "@/hooks/useRecords";
+import { useFormat } from "@/hooks/useSettings";
+import { differenceOf, resultOf } from "@/lib/operations/discrepancy";
+import { readQuantity } from "@/lib/operations/quantity";
+
+function readCount(text: string, groupMark: string): Meaning {
+  return text.trim() === "" ? { quantity: null } : readQuantity(text, groupMark, 0);
+}
+
+interface Props {
+  readonly itemId: string;
+  readonly entries: LiveEntries;
+  readonly closed: boolean;
+}
+
+export function CountRow({ itemId, entries, closed }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const cramped = useCramped();
+  const item = useRecords(records => records.checkItems.get(itemId));
+  if (!item) return null;
+  const { sku, actualQty } = item;
+  const result = resultOf(item);
+  const name = t(`inventory.results.${result}`);
+  const difference = differenceOf(item);
+  const badge = difference
+    ? t("inventory.resultBy", { result: name, difference: format.signed(difference) })
+    : name;
+  const entry = { entries, itemId, stored: actualQty };
+  const actual = closed ? (
+    actualQty != null && <Text variant="heading">{format.number(actualQty)}</Text>
+  ) : (
+    <View style={cramped ? styles.wide : styles.narrow}>
+      <QuantityField
+        {...entry}
+        label={t("inventory.actualOf", { sku })}
+        placeholder={t("inventory.actual")}
+        read={readCount}
+      />
+    </View>
+  );
+  return (
+    <Card compact testID="count-row">
+      <RowContent title={sku} detail={item.name} status={actual}>
+        <HStack gap="xs" wrap style={styles.outcome}>
+          <Text variant="label" ink="second">
+            {t("inventory.expectedQuantity", { quantity: item.expectedQty })}
+          </Text>
+          <Pill tone={RESULT_TONES[result]} label={badge} />
+        </HStack>
+      </RowContent>
+      {!closed && <QuantityProblem {...entry} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  narrow: { width: 96 },
+  wide: { flex: 1 },
+  outcome: { paddingVertical: 2 },
+});
