@@ -56,9 +56,8 @@ export function FilteredList<T extends { readonly id: string }>({
           <ChipGroup label={filterLabel} options={filters} value={filter} onChange={choose} />
         </View>
       )}
-      {/* The key starts each filter at its top. */}
       <List
-        key={filter}
+        topOn={filter}
         fab
         items={items}
         keyOf={item => item.id}

@@ -73,7 +73,7 @@ export function LineEditor({ form, quantityLabel, children, ref }: Props): React
 
   return (
     <List
-      ref={list}
+      listRef={list}
       renderScrollComponent={TypingScrollView}
       items={fields.map(({ id }, index) => ({ key: id, index }))}
       keyOf={row => row.key}

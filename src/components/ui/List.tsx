@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from "react";
+import { type ReactElement, type ReactNode, type RefObject, useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/theme";
 import { useBottomRoom } from "./ScrollBody";
@@ -18,6 +18,7 @@ interface Props<T> extends Pick<
   readonly fab?: boolean;
   /** The list returns to its top when this changes, as it should for a new filter. */
   readonly topOn?: unknown;
+  readonly listRef?: RefObject<FlashListRef<T> | null>;
 }
 
 // FlashList would otherwise follow the top row as a filter moves it, and hide the rows above.
@@ -33,13 +34,15 @@ export function List<T>({
   empty,
   fab,
   topOn,
+  listRef,
   ...props
 }: Props<T>): ReactElement {
   const paddingBottom = useBottomRoom(fab);
-  const list = useRef<FlashListRef<T>>(null);
+  const ownRef = useRef<FlashListRef<T>>(null);
+  const list = listRef ?? ownRef;
   useLayoutEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
-  }, [topOn]);
+  }, [list, topOn]);
   return (
     <FlashList
       ref={list}

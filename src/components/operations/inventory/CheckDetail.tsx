@@ -67,7 +67,7 @@ export function CheckDetail({ check }: { readonly check: InventoryCheck }): Reac
       footer={!closed && <Button icon="lock" label={t("inventory.close")} onPress={close} />}
     >
       <List
-        ref={list}
+        listRef={list}
         renderScrollComponent={TypingScrollView}
         items={itemIds}
         keyOf={itemId => itemId}
