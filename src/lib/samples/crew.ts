@@ -53,13 +53,13 @@ function leavingDays({ options, dice, today }: Scene): Day[] {
 }
 
 /** Everyone, in the order they were named, and the teams they make up. */
-export function makeCrew(scene: Scene): { staff: Staff[]; teams: Team[] } {
+export function makeCrew(scene: Scene): { crew: Staff[]; teams: Team[] } {
   const { options, dice, firstDay } = scene;
   const nameOf = createNamer(scene);
   const teams = postsOf(options).map(post => ({ post, workers: [] as Worker[] }));
   const leaving = leavingDays(scene);
   const staying = options.crew - leaving.length;
-  const staff = Array.from({ length: options.crew }, (_, index): Staff => {
+  const crew = Array.from({ length: options.crew }, (_, index): Staff => {
     const left = leaving[index - staying];
     // Leavers come last and skip a team, so that they hold no seat that a dock relies on.
     const { post, workers } = cycled(teams, left ? index - staying + 1 : index);
@@ -78,5 +78,5 @@ export function makeCrew(scene: Scene): { staff: Staff[]; teams: Team[] } {
     workers.push({ person, seat, lastDay: left ? dayNumber(left) : Infinity });
     return person;
   });
-  return { staff, teams };
+  return { crew, teams };
 }

@@ -7,6 +7,7 @@ import { makeCrew } from "./crew";
 import { createDice } from "./dice";
 import { markTurn } from "./marks";
 import { makeAnnouncements, makeChecks, makeOrders, makeReceipts } from "./operations";
+import { withPortraits } from "./photos";
 import { DEFAULT_OPTIONS, plannedCounts, type SampleOptions } from "./plan";
 import { planWeek, type Turn } from "./rota";
 import type { Scene } from "./scene";
@@ -41,7 +42,7 @@ function setScene({ seed, now, language, crew, history, pattern }: SampleRequest
   return {
     options,
     dice: createDice(seed),
-    words: WORDS[language] ?? WORDS.en,
+    words: WORDS[language],
     now,
     today,
     firstDay,
@@ -58,7 +59,8 @@ export async function generateSamples(
 ): Promise<Samples> {
   const scene = setScene(request);
   const counts = plannedCounts(scene.options);
-  const { staff, teams } = makeCrew(scene);
+  const { crew, teams } = makeCrew(scene);
+  const { staff, photos } = withPortraits(crew);
   const turns: Turn[] = [];
   const assignments: Assignment[] = [];
 
@@ -98,5 +100,5 @@ export async function generateSamples(
     ...makeOrders(scene, counts.packingOrders, staff),
     announcements: makeAnnouncements(scene, counts.announcements),
   };
-  return { data, photos: new Map() };
+  return { data, photos };
 }

@@ -1,0 +1,24 @@
+import type { Staff } from "@/lib/records/model";
+import portraits from "./portraits.json";
+
+/**
+ * Gives four people in every six a portrait, until each has been used once. They are handed out in
+ * pairs because the portraits, like the names, alternate between women and men.
+ */
+export function withPortraits(crew: readonly Staff[]): {
+  staff: Staff[];
+  photos: Map<string, Uint8Array>;
+} {
+  const photos = new Map<string, Uint8Array>();
+  const staff = crew.map((person, index) => {
+    const portrait = index % 6 < 4 && portraits[photos.size];
+    if (!portrait) return person;
+    const photoFile = `${person.id}.jpg`;
+    photos.set(
+      photoFile,
+      Uint8Array.from(atob(portrait), byte => byte.charCodeAt(0))
+    );
+    return { ...person, photoFile };
+  });
+  return { staff, photos };
+}
