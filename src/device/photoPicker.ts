@@ -41,7 +41,7 @@ async function shrink({ assets }: ImagePickerResult): Promise<PickedPhoto | null
 }
 
 /** Null if cancelled. The gallery is the system's own picker, which needs no permission. */
-export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto | "denied" | null> {
+export async function choosePicture(source: PhotoSource): Promise<PickedPhoto | "denied" | null> {
   if (source === "gallery") return shrink(await launchImageLibraryAsync({ mediaTypes: "images" }));
   if (!(await requestCameraPermissionsAsync()).granted) return "denied";
   return shrink(await launchCameraAsync({ mediaTypes: "images" }));

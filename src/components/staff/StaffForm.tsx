@@ -11,7 +11,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useLeaveGuard } from "@/components/ui/useLeaveGuard";
 import { newId } from "@/device/ids";
-import { type PickedPhoto, pickPhoto } from "@/device/photoPicker";
+import { type PickedPhoto, choosePicture } from "@/device/photoPicker";
 import { goToTab } from "@/hooks/navigation";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { ROLES, type Staff } from "@/lib/records/model";
@@ -94,7 +94,7 @@ export function StaffForm({ person }: { readonly person?: Staff }): ReactElement
           pick={source =>
             keepingForm(
               { ...form.getValues(), id: person?.id, photoFile: picked ? null : photoFile },
-              () => pickPhoto(source)
+              () => choosePicture(source)
             )
           }
           onChange={changePhoto}

@@ -6,7 +6,7 @@ import { realFirst, shiftsIn } from "./shifts";
 
 export type ShiftPattern = Pick<Shift, "label" | "start" | "end">;
 
-const MOST_PATTERNS = 6;
+const MOST_PATTERNS = 12;
 
 /** The label and time pairs used most in the weeks around a day, in the order of their start. */
 export function recentPatterns(records: Pick<Records, "shifts">, day: Day): ShiftPattern[] {
