@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { useSpoken } from "@/hooks/useSpoken";
 import { VStack } from "./Stack";
 import { Text } from "./Text";
 
@@ -15,6 +16,7 @@ export function Field({
   hint,
   children,
 }: FieldProps & { readonly children: ReactNode }): ReactElement {
+  useSpoken(error);
   return (
     <VStack gap="xs">
       <Text variant="label" ink="second">

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { type ReactElement, type ReactNode, type RefObject, useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/theme";
+import { listDismissMode } from "./Keyboard";
 import { useBottomRoom } from "./ScrollBody";
 
 interface Props<T> extends Pick<
@@ -54,6 +55,7 @@ export function List<T>({
       ListFooterComponent={<View style={[styles.block, { paddingBottom }]}>{footer}</View>}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={listDismissMode}
       drawDistance={120}
       {...props}
     />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useSpoken } from "@/hooks/useSpoken";
 import { useTheme } from "@/hooks/useTheme";
 import { corner, space, type Tone } from "@/theme";
 import { type Glyph, Icon } from "./Icon";
@@ -22,6 +23,7 @@ const ICONS: Partial<Record<Tone, Glyph>> = {
 
 export function Notice({ text, tone = "neutral", icon, children }: Props): ReactElement {
   const backgroundColor = useTheme().tones[tone].tint;
+  useSpoken(tone === "bad" ? text : undefined);
   return (
     <VStack role={tone === "bad" ? "alert" : undefined} style={[styles.box, { backgroundColor }]}>
       <HStack top>

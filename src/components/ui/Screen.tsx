@@ -7,6 +7,7 @@ import { goBack } from "@/hooks/navigation";
 import { themedStyles } from "@/hooks/useTheme";
 import { measure, space } from "@/theme";
 import { IconButton } from "./IconButton";
+import { WithFooter } from "./Keyboard";
 import { SampleTag } from "./SampleTag";
 import { HStack, VStack } from "./Stack";
 import { Text } from "./Text";
@@ -73,12 +74,17 @@ export function Screen({
         </HStack>
       )}
       {toolbar ? <VStack style={styles.toolbar}>{toolbar}</VStack> : null}
-      <View style={styles.body}>{children}</View>
-      {footer ? (
-        <VStack style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
-          {footer}
-        </VStack>
-      ) : null}
+      <WithFooter
+        footer={
+          footer ? (
+            <VStack style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
+              {footer}
+            </VStack>
+          ) : null
+        }
+      >
+        <View style={styles.body}>{children}</View>
+      </WithFooter>
     </View>
   );
 }
