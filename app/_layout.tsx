@@ -1,6 +1,7 @@
 import { SplashScreen } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { useStore } from "zustand";
+import { CrashPage } from "@/components/shell/CrashPage";
 import { Frame } from "@/components/shell/Frame";
 import { Screens } from "@/components/shell/Screens";
 import { StorageProblem } from "@/components/shell/StorageProblem";
@@ -8,10 +9,10 @@ import { runClock } from "@/store/clock";
 import { openRecords } from "@/store/lifecycle";
 import { recordsStore } from "@/store/records";
 
-export { CrashPage as ErrorBoundary } from "@/components/shell/CrashPage";
+export { FramedCrashPage as ErrorBoundary } from "@/components/shell/CrashPage";
 
 // A deep link opens above the tabs, so that Back stays in the app.
-export const unstable_settings = { anchor: "(tabs)" };
+export const unstable_settings = { anchor: "(tabs)", screenErrorBoundary: CrashPage };
 
 // The splash stays until the stored theme is known, so that the wrong one never flashes.
 void SplashScreen.preventAutoHideAsync();

@@ -8,6 +8,7 @@ import { onBackPress } from "@/device/backPress";
 import { themedStyles } from "@/hooks/useTheme";
 import { type Overlay, overlayStore } from "@/store/overlays";
 import { Layer } from "./Layer";
+import { OverlayBoundary } from "./OverlayBoundary";
 
 function OverlayLayer({
   overlay,
@@ -24,8 +25,10 @@ function OverlayLayer({
       <Appear style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
       </Appear>
-      <AboveKeyboard style={styles.content}>
-        <DismissOverlay value={dismiss}>{overlay.content}</DismissOverlay>
+      <AboveKeyboard onAccessibilityEscape={dismiss ?? undefined} style={styles.content}>
+        <DismissOverlay value={dismiss}>
+          <OverlayBoundary overlay={overlay} />
+        </DismissOverlay>
       </AboveKeyboard>
     </Layer>
   );
