@@ -1,3 +1,4 @@
+import { testId } from "../src/__tests__/support/builders";
 import { expect, test } from "./support/test";
 
 async function addItems(app, label, quantities) {
@@ -53,4 +54,20 @@ test("acceptance 9: packing progress", async ({ app, page }) => {
   await expect(app.text("Done")).toBeVisible();
   await page.reload();
   await expect(page.getByLabel("Packed quantity of B")).toHaveValue("6");
+});
+
+test("a 500-line form brings a wrong line back into view", async ({ app, page }) => {
+  const check = { id: testId(), zone: "A", date: "2027-03-01", status: "Open", isSample: false };
+  const checkItems = Array.from({ length: 500 }, (_, n) => ({
+    id: testId(),
+    checkId: check.id,
+    sku: `S${n}`,
+    expectedQty: 1,
+  }));
+  await app.launch({ data: { checks: [check], checkItems }, url: `/check/${check.id}/edit` });
+  await app.type("Expected, item 1", "1.5");
+  await app.control("Add item").first().click();
+  await expect(page.getByLabel("SKU, item 501")).toBeFocused({ timeout: 8000 });
+  await app.tap("Save");
+  await expect(app.text("Enter a whole number, such as 12.")).toBeInViewport({ timeout: 8000 });
 });
