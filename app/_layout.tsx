@@ -5,6 +5,8 @@ import { CrashPage } from "@/components/shell/CrashPage";
 import { Frame } from "@/components/shell/Frame";
 import { Screens } from "@/components/shell/Screens";
 import { StorageProblem } from "@/components/shell/StorageProblem";
+import { noOpSink } from "@/lib/analytics/sink";
+import { runAnalytics } from "@/store/analytics";
 import { runClock } from "@/store/clock";
 import { openRecords } from "@/store/lifecycle";
 import { recordsStore } from "@/store/records";
@@ -24,6 +26,7 @@ export default function RootLayout(): ReactElement | null {
     if (status === "opening") void openRecords();
     else void SplashScreen.hideAsync();
   }, [status]);
+  useEffect(() => (status === "ready" ? runAnalytics(noOpSink) : undefined), [status]);
   if (status === "opening") return null;
   return <Frame>{status === "ready" ? <Screens /> : <StorageProblem status={status} />}</Frame>;
 }

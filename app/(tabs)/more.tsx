@@ -1,6 +1,8 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BackupCard } from "@/components/settings/BackupCard";
+import { DeleteAllCard } from "@/components/settings/DeleteAllCard";
 import { Preferences } from "@/components/settings/Preferences";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Card } from "@/components/ui/Card";
@@ -25,6 +27,9 @@ export default function MoreTab(): ReactElement {
         </Card>
         <SectionLabel>{t("settings.title")}</SectionLabel>
         <Preferences />
+        <SectionLabel>{t("settings.data")}</SectionLabel>
+        <BackupCard />
+        <DeleteAllCard />
         <Text variant="detail" ink="second" center>
           {t("settings.version", { version: app.expo.version })}
         </Text>

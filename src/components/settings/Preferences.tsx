@@ -5,6 +5,7 @@ import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { RowContent } from "@/components/ui/RowContent";
 import { Segmented } from "@/components/ui/Segmented";
+import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useSettings } from "@/hooks/useSettings";
 import { LANGUAGE_NAMES } from "@/i18n/languages";
 import { type Language, THEME_CHOICES } from "@/lib/records/model";
@@ -34,6 +35,13 @@ export function Preferences(): ReactElement {
         options={THEME_CHOICES.map(value => ({ value, label: t(`settings.themes.${value}`) }))}
         value={settings.theme}
         onChange={theme => void changeSettings({ theme })}
+      />
+      <SwitchRow
+        leading={<IconTile icon="bar-chart-2" />}
+        title={t("settings.analytics")}
+        detail={t("settings.analyticsDetail")}
+        value={settings.analyticsOptIn}
+        onChange={analyticsOptIn => void changeSettings({ analyticsOptIn })}
       />
     </Card>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { RestoreButton } from "@/components/settings/RestoreButton";
 import { Button } from "@/components/ui/Button";
 import { MessagePage } from "@/components/ui/MessagePage";
 import { openRecords } from "@/store/lifecycle";
@@ -18,7 +19,10 @@ export function StorageProblem({
       body={t(`problems.${status}Body`)}
     >
       {status === "damaged" && (
-        <Button icon="refresh-cw" label={t("problems.tryAgain")} onPress={openRecords} />
+        <>
+          <Button icon="refresh-cw" label={t("problems.tryAgain")} onPress={openRecords} />
+          <RestoreButton />
+        </>
       )}
     </MessagePage>
   );

@@ -2,4 +2,4 @@
 export { zodResolver } from "@hookform/resolvers/zod";
 export * from "./crewForms";
 export * from "./operationForms";
-export { recordSchemas, settings as settingsSchema } from "./records";
+export { moment as momentSchema, recordSchemas, settings as settingsSchema } from "./records";

@@ -17,7 +17,7 @@ import { isDay } from "@/lib/time/days";
 const id = z.string().length(ID_LENGTH);
 const day = z.string().refine(isDay);
 const time = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
-const moment = z.iso.datetime({ offset: true });
+export const moment = z.iso.datetime({ offset: true });
 const required = (max: number): z.ZodString => z.string().min(1).max(max);
 const text = z.string().max(LIMITS.text).nullish();
 const notes = z.string().max(LIMITS.notes).nullish();
