@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { SampleSettings } from "@/components/samples/SampleSettings";
 import { BackupCard } from "@/components/settings/BackupCard";
 import { DeleteAllCard } from "@/components/settings/DeleteAllCard";
 import { Preferences } from "@/components/settings/Preferences";
@@ -29,6 +30,9 @@ export default function MoreTab(): ReactElement {
         <Preferences />
         <SectionLabel>{t("settings.data")}</SectionLabel>
         <BackupCard />
+        <Card>
+          <SampleSettings />
+        </Card>
         <DeleteAllCard />
         <Text variant="detail" ink="second" center>
           {t("settings.version", { version: app.expo.version })}
