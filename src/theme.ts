@@ -150,6 +150,8 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
+export const ICON_FONT = "Feather";
+
 export function fontName(typeface: Typeface, weight: Weight): string {
   return `${typeface}-${weight}`;
 }

@@ -68,7 +68,6 @@ export default function StaffTab(): ReactElement {
         fab
         topOn={filter}
         items={people}
-        keyOf={person => person.id}
         renderRow={person => <StaffRow person={person} name={nameOf(person)} />}
         empty={<NobodyMatches onReset={() => setFilter(EVERYONE)} />}
       />

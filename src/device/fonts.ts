@@ -7,9 +7,10 @@ import { NotoSansDevanagari_700Bold } from "@expo-google-fonts/noto-sans-devanag
 import { PlusJakartaSans_400Regular } from "@expo-google-fonts/plus-jakarta-sans/400Regular";
 import { PlusJakartaSans_600SemiBold } from "@expo-google-fonts/plus-jakarta-sans/600SemiBold";
 import { PlusJakartaSans_800ExtraBold } from "@expo-google-fonts/plus-jakarta-sans/800ExtraBold";
+import Feather from "@react-native-vector-icons/feather/fonts/Feather.ttf";
 import { loadAsync } from "expo-font";
 import type { Language } from "@/lib/records/model";
-import { fontName, type Typeface, type Weight } from "@/theme";
+import { fontName, ICON_FONT, type Typeface, type Weight } from "@/theme";
 
 const FILES: Record<Exclude<Typeface, "system">, Record<Weight, number>> = {
   DMSans: { regular: DMSans_400Regular, semibold: DMSans_600SemiBold, heavy: DMSans_800ExtraBold },
@@ -33,6 +34,11 @@ const TYPEFACES: Partial<Record<Language, Typeface>> = {
   ja: "system",
   ko: "system",
 };
+
+/** Resolves even if it fails: the app still works with its icons missing. */
+export function loadIcons(): Promise<void> {
+  return loadAsync(ICON_FONT, Feather).catch(() => undefined);
+}
 
 /** Loads a language's typeface and names it. The system's stands in if that fails. */
 export async function loadTypeface(language: Language): Promise<Typeface> {

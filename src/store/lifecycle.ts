@@ -7,12 +7,25 @@ import type { CommitOptions } from "./commit";
 import { sweepPhotos } from "./photoSweep";
 import { inTurn, repository } from "./queue";
 import { recordsStore } from "./records";
-import { applySettings, firstRunSettings, settingsStore } from "./settings";
+import { applySettings, firstRunSettings, loadLanguage, settingsStore } from "./settings";
 import { withdrawUndoToast } from "./toast";
+
+/** Long enough for Home to be drawn first. */
+const AFTER_HOME_MS = 1500;
+
+/** Leaves most of each frame to the screen. */
+const PREPARE_EVERY_MS = 50;
+
+function prepareTables(): void {
+  const { records } = recordsStore.getState();
+  if (Object.values(records).some(table => table.prepare()))
+    setTimeout(prepareTables, PREPARE_EVERY_MS);
+}
 
 async function show(data: Dataset, settings: Settings): Promise<void> {
   await applySettings(settings);
   recordsStore.setState({ status: "ready", records: createRecords(data), undoable: null });
+  setTimeout(prepareTables, AFTER_HOME_MS);
 }
 
 async function showProblem(status: "otherTab" | "damaged" | "newer"): Promise<void> {
@@ -21,6 +34,8 @@ async function showProblem(status: "otherTab" | "damaged" | "newer"): Promise<vo
 }
 
 export async function openRecords(): Promise<void> {
+  // Most people keep the phone's language, so its fonts and words load while the records do.
+  void loadLanguage(settingsStore.getState().settings.language);
   await claimSoleAccess(() => void inTurn(() => showProblem("otherTab")));
   await inTurn(async () => {
     try {

@@ -1,10 +1,10 @@
 import { create } from "zustand";
-import { loadTypeface } from "@/device/fonts";
+import { loadIcons, loadTypeface } from "@/device/fonts";
 import { newId } from "@/device/ids";
 import { deviceLanguage, localeTag } from "@/device/locale";
 import { type Format, formatFor } from "@/i18n/format";
 import { i18n, loadTranslator } from "@/i18n/setup";
-import type { Settings } from "@/lib/records/model";
+import type { Language, Settings } from "@/lib/records/model";
 import type { Typeface } from "@/theme";
 import { inTurn, repository } from "./queue";
 import { showError } from "./toast";
@@ -25,13 +25,17 @@ export const settingsStore = create<SettingsState>(() => ({
   typeface: "system",
 }));
 
-/** Shows stored settings, once their language's words and typeface are in. */
+/** Loads a language's words and fonts, and names its typeface. */
+export async function loadLanguage(language: Language): Promise<Typeface> {
+  // English stands in for a catalogue that does not load.
+  const words = loadTranslator(language).catch(() => undefined);
+  const [typeface] = await Promise.all([loadTypeface(language), loadIcons(), words]);
+  return typeface;
+}
+
+/** Shows stored settings, once their language is in. */
 export async function applySettings(settings: Settings): Promise<void> {
-  const [typeface] = await Promise.all([
-    loadTypeface(settings.language),
-    // English stands in for a catalogue that does not load.
-    loadTranslator(settings.language).catch(() => undefined),
-  ]);
+  const typeface = await loadLanguage(settings.language);
   if (i18n.language !== settings.language) await i18n.changeLanguage(settings.language);
   settingsStore.setState({ settings, typeface, format: formatFor(localeTag(settings.language)) });
 }

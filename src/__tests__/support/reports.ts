@@ -15,7 +15,11 @@ export function reportOn(data, options = {}) {
     const { name, pieces } = reportCsv(kind, { records, report, rows: report.rows, decimalComma });
     const text = [...pieces].join("");
     const delimiter = decimalComma ? ";" : ",";
-    return { name, text, lines: parse(text, { header: true, skipEmptyLines: true, delimiter }).data };
+    return {
+      name,
+      text,
+      lines: parse(text, { header: true, skipEmptyLines: true, delimiter }).data,
+    };
   };
   return { ...report, records, csv };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { LatestAnnouncements } from "@/components/announcements/LatestAnnouncements";
 import { OperationsSummary } from "@/components/operations/OperationsSummary";
@@ -20,6 +20,8 @@ export function Dashboard(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const overview = overviewAt(useRecords(), useNow());
+  // What lies below the first screenful is drawn just after it.
+  const showsAll = useDeferredValue(true, false);
   return (
     <>
       <SampleBanner />
@@ -37,13 +39,17 @@ export function Dashboard(): ReactElement {
           />
         </Card>
       )}
-      {overview.today.map(shift => (
+      {overview.today.slice(0, showsAll ? undefined : 3).map(shift => (
         <ShiftBlock key={shift.id} shift={shift} allCounts />
       ))}
-      <NeedsAttention overview={overview} />
-      <ActionTiles />
-      <OperationsSummary />
-      <LatestAnnouncements />
+      {showsAll && (
+        <>
+          <NeedsAttention overview={overview} />
+          <ActionTiles />
+          <OperationsSummary />
+          <LatestAnnouncements />
+        </>
+      )}
     </>
   );
 }

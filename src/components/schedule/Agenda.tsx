@@ -42,7 +42,6 @@ export function Agenda({ range, header, footer }: Props): ReactElement {
     <List
       fab
       items={entries}
-      keyOf={entry => ("shift" in entry ? entry.shift.id : entry.day)}
       getItemType={entry => ("shift" in entry ? "shift" : "day")}
       renderRow={entry =>
         "shift" in entry ? <ShiftBlock {...entry} /> : <DayHeading {...entry} />

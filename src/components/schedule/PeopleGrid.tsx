@@ -27,7 +27,6 @@ export function PeopleGrid({
     <List
       fab
       items={people.filter(person => !role || person.role === role)}
-      keyOf={person => person.id}
       renderRow={person => <PersonWeek person={person} week={week} duties={roster.of(person.id)} />}
       header={
         <>

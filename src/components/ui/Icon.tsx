@@ -1,9 +1,10 @@
-import { Feather, type FeatherIconName } from "@react-native-vector-icons/feather";
+import glyphs from "@react-native-vector-icons/feather/glyphmaps/Feather.json";
 import type { ReactElement } from "react";
-import { useTheme } from "@/hooks/useTheme";
-import { type Ink, inkColor } from "./Text";
+import { StyleSheet, Text } from "react-native";
+import { ICON_FONT } from "@/theme";
+import { type Ink, useInks } from "./Text";
 
-export type Glyph = FeatherIconName;
+export type Glyph = keyof typeof glyphs;
 
 interface Props {
   readonly name: Glyph;
@@ -11,7 +12,20 @@ interface Props {
   readonly ink?: Ink;
 }
 
-/** Decoration only: the control or text beside it carries the meaning. */
+/**
+ * Decoration only: the control or text beside it carries the meaning. The font is loaded before
+ * the first screen, so no icon has to load it and draw twice.
+ */
 export function Icon({ name, size = 18, ink = "second" }: Props): ReactElement {
-  return <Feather aria-hidden name={name} size={size} color={inkColor(useTheme(), ink)} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, useInks()[ink], { fontSize: size }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ icon: { fontFamily: ICON_FONT, userSelect: "none" } });

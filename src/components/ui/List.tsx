@@ -10,7 +10,8 @@ interface Props<T> extends Pick<
   "getItemType" | "renderScrollComponent" | "onLoad"
 > {
   readonly items: readonly T[];
-  readonly keyOf: (item: T) => string;
+  /** Without it, rows stay in place and take new content, which is quickest for a filter. */
+  readonly keyOf?: (item: T) => string;
   /** Rows are recycled, so one must not keep state that belongs to its item. */
   readonly renderRow: (item: T) => ReactNode;
   readonly header?: ReactNode;
@@ -24,6 +25,9 @@ interface Props<T> extends Pick<
 
 // FlashList would otherwise follow the top row as a filter moves it, and hide the rows above.
 const STAY_PUT = { disabled: true };
+
+// FlashList fills the screen two rows at a time otherwise, laying it out after each.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 /** Draws only the rows in view, with the page gutter and a gap between them. */
 export function List<T>({
@@ -57,6 +61,7 @@ export function List<T>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={listDismissMode}
       drawDistance={120}
+      overrideProps={FIRST_DRAW}
       {...props}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { space } from "@/theme";
 
 interface Props extends ViewProps {
@@ -8,10 +8,12 @@ interface Props extends ViewProps {
   readonly grow?: boolean;
 }
 
-const gapOf = (gap: NonNullable<Props["gap"]>): number => (gap === "none" ? 0 : space[gap]);
+const gaps = StyleSheet.create<Record<string, ViewStyle>>(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }]))
+);
 
 export function VStack({ gap = "sm", grow, style, ...props }: Props): ReactElement {
-  return <View style={[grow && styles.grow, { gap: gapOf(gap) }, style]} {...props} />;
+  return <View style={[grow && styles.grow, gaps[gap], style]} {...props} />;
 }
 
 interface RowProps extends Props {
@@ -37,7 +39,7 @@ export function HStack({
         wrap && styles.wrap,
         spread && styles.spread,
         top && styles.top,
-        { gap: gapOf(gap) },
+        gaps[gap],
         style,
       ]}
       {...props}

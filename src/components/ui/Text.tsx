@@ -6,10 +6,10 @@ import {
   type TextStyle,
 } from "react-native";
 import { browserTextScale } from "@/device/appearance";
-import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { themedStyles } from "@/hooks/useTheme";
 import { fontName, type TextVariant, textVariants, type Theme, type Tone } from "@/theme";
 
-export type Ink = Tone | "main" | "second" | "faint" | "onPrimary" | "activeTab";
+export type Ink = Tone | (typeof PLAIN_INKS)[number];
 
 export interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
@@ -23,9 +23,15 @@ const FIXED_SCALE = 1.15;
 const MOST_SCALE = 2;
 const SYSTEM_WEIGHTS = { regular: "400", semibold: "600", heavy: "700" } as const;
 
-export function inkColor(theme: Theme, ink: Ink): string {
-  return ink in theme.tones ? theme.tones[ink as Tone].text : theme[ink as Exclude<Ink, Tone>];
-}
+const PLAIN_INKS = ["main", "second", "faint", "onPrimary", "activeTab"] as const;
+
+export const useInks = themedStyles(
+  theme =>
+    Object.fromEntries([
+      ...PLAIN_INKS.map(ink => [ink, { color: theme[ink] }]),
+      ...Object.entries(theme.tones).map(([tone, { text }]) => [tone, { color: text }]),
+    ]) as Record<Ink, TextStyle>
+);
 
 export function fontStyle(
   { typeface }: Theme,
@@ -41,15 +47,14 @@ export function fontStyle(
   return { fontSize, lineHeight, fontFamily: fontName(typeface, weight) + fallback };
 }
 
-function variantStyles(theme: Theme, mostScale: number): Record<string, TextStyle> {
-  const variants = Object.keys(textVariants) as TextVariant[];
-  return Object.fromEntries(
-    variants.map(name => [name, { ...fontStyle(theme, name, mostScale), flexShrink: 1 }])
-  );
-}
-
-const useStyles = themedStyles(theme => variantStyles(theme, MOST_SCALE));
-const useFixedStyles = themedStyles(theme => variantStyles(theme, FIXED_SCALE));
+const useStyles = themedStyles(theme => {
+  const styles: Record<string, TextStyle> = { center: { textAlign: "center" } };
+  for (const variant of Object.keys(textVariants) as TextVariant[]) {
+    styles[variant] = { ...fontStyle(theme, variant), flexShrink: 1 };
+    styles[`${variant}Fixed`] = { ...fontStyle(theme, variant, FIXED_SCALE), flexShrink: 1 };
+  }
+  return styles;
+});
 
 export function Text({
   variant = "body",
@@ -59,15 +64,15 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const theme = useTheme();
   const styles = useStyles();
-  const fixedStyles = useFixedStyles();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={fixed ? FIXED_SCALE : MOST_SCALE}
       style={[
-        (fixed ? fixedStyles : styles)[variant],
-        { color: inkColor(theme, ink), textAlign: center ? "center" : undefined },
+        styles[fixed ? `${variant}Fixed` : variant],
+        inks[ink],
+        center && styles.center,
         style,
       ]}
       {...props}

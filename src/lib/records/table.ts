@@ -18,9 +18,13 @@ export interface Table<T extends Identified> {
    * Earlier handles are not snapshots.
    */
   apply(put: readonly T[], remove: readonly string[]): Table<T>;
+  /** Does a moment's worth of the indexing that `get` would otherwise do. False once none is left. */
+  prepare(): boolean;
 }
 
 type Index<T> = Map<unknown, T[]>;
+
+const PREPARE_AT_ONCE = 2000;
 
 const NONE: readonly never[] = Object.freeze([]);
 
@@ -39,7 +43,7 @@ function reindex<T extends Identified>(
   index: Index<T>,
   field: keyof T,
   before: Map<string, T>,
-  after: Map<string, T>,
+  after: (id: string) => T | undefined,
   put: readonly T[]
 ): void {
   const left = new Set<unknown>();
@@ -47,7 +51,7 @@ function reindex<T extends Identified>(
   for (const key of left) {
     const kept: T[] = [];
     for (const record of index.get(key) ?? NONE) {
-      const current = after.get(record.id);
+      const current = after(record.id);
       if (current && current[field] === key) kept.push(current);
     }
     if (kept.length > 0) index.set(key, kept);
@@ -62,21 +66,43 @@ function reindex<T extends Identified>(
   }
 }
 
-/** The id map and each index are built on first use, so start-up pays only for what Home reads. */
+/**
+ * Each index is built on first use, so start-up pays only for what Home reads. Ids are indexed from
+ * the newest back and only as far as needed, so today's tap never waits for earlier years.
+ */
 export function createTable<T extends Identified>(initial: readonly T[]): Table<T> {
+  /** A removed record leaves a hole, so that the others keep their places. */
+  const rows: (T | undefined)[] = initial.slice();
+  const places = new Map<string, number>();
+  let unplaced = rows.length;
+  let size = rows.length;
   let list: readonly T[] | null = initial;
-  let byId: Map<string, T> | null = null;
   const indexes = new Map<keyof T, Index<T>>();
 
-  function ids(): Map<string, T> {
-    if (!byId) {
-      byId = new Map();
-      for (const record of list ?? NONE) byId.set(record.id, record);
-    }
-    return byId;
+  function placeNext(): string | undefined {
+    const id = rows[--unplaced]?.id;
+    if (id !== undefined) places.set(id, unplaced);
+    return id;
   }
 
-  const all = (): readonly T[] => (list ??= [...ids().values()]);
+  function placeOf(id: string): number | undefined {
+    const place = places.get(id);
+    if (place !== undefined) return place;
+    while (unplaced > 0) if (placeNext() === id) return unplaced;
+    return undefined;
+  }
+
+  function get(id: string | null | undefined): T | undefined {
+    const place = id ? placeOf(id) : undefined;
+    return place === undefined ? undefined : rows[place];
+  }
+
+  function prepare(): boolean {
+    for (let step = 0; step < PREPARE_AT_ONCE && unplaced > 0; step += 1) placeNext();
+    return unplaced > 0;
+  }
+
+  const all = (): readonly T[] => (list ??= rows.filter(row => row !== undefined));
 
   function by(field: keyof T, value: string): readonly T[] {
     let index = indexes.get(field);
@@ -85,22 +111,23 @@ export function createTable<T extends Identified>(initial: readonly T[]): Table<
   }
 
   function apply(put: readonly T[], remove: readonly string[]): Table<T> {
-    const records = ids();
     const before = new Map<string, T>();
-    for (const id of remove.concat(put.map(record => record.id))) {
-      const old = records.get(id);
+    const write = (id: string, record: T | undefined): void => {
+      const place = placeOf(id) ?? rows.length;
+      const old = rows[place];
       if (old) before.set(id, old);
-    }
-    for (const id of remove) records.delete(id);
-    for (const record of put) records.set(record.id, record);
+      size += Number(Boolean(record)) - Number(Boolean(old));
+      rows[place] = record;
+      if (record) places.set(id, place);
+      else places.delete(id);
+    };
+    for (const id of remove) write(id, undefined);
+    for (const record of put) write(record.id, record);
     list = null;
-    for (const [field, index] of indexes) reindex(index, field, before, records, put);
-    return handle(records.size);
+    for (const [field, index] of indexes) reindex(index, field, before, get, put);
+    return handle();
   }
 
-  function handle(size: number): Table<T> {
-    return { size, get: id => (id == null ? undefined : ids().get(id)), all, by, apply };
-  }
-
-  return handle(initial.length);
+  const handle = (): Table<T> => ({ size, get, all, by, apply, prepare });
+  return handle();
 }
