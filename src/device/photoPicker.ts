@@ -27,7 +27,9 @@ async function shrink({ assets }: ImagePickerResult): Promise<PickedPhoto | null
     // One dimension only: two would stretch, and a small photo is never enlarged.
     const edge = whole.width >= whole.height ? { width: LONGEST_EDGE } : { height: LONGEST_EDGE };
     const fits = Math.max(whole.width, whole.height) <= LONGEST_EDGE;
-    const image = fits ? whole : await ImageManipulator.manipulate(uri).resize(edge).renderAsync();
+    const image = fits
+      ? whole
+      : await ImageManipulator.manipulate(whole).resize(edge).renderAsync();
     const saved = await image.saveAsync({
       format: SaveFormat.JPEG,
       compress: JPEG_QUALITY,
@@ -44,7 +46,13 @@ async function shrink({ assets }: ImagePickerResult): Promise<PickedPhoto | null
 export async function choosePicture(source: PhotoSource): Promise<PickedPhoto | "denied" | null> {
   if (source === "gallery") return shrink(await launchImageLibraryAsync({ mediaTypes: "images" }));
   if (!(await requestCameraPermissionsAsync()).granted) return "denied";
-  return shrink(await launchCameraAsync({ mediaTypes: "images" }));
+  try {
+    return await shrink(await launchCameraAsync({ mediaTypes: "images" }));
+  } catch (error) {
+    // Below Android 10 the camera also asks for storage, as it opens.
+    if ((error as { code?: string }).code === "ERR_USER_REJECTED_PERMISSIONS") return "denied";
+    throw error;
+  }
 }
 
 /** The photo that was being taken when Android destroyed the app behind the camera. */

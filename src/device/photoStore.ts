@@ -10,6 +10,8 @@ export async function writePhoto(name: string, jpeg: Uint8Array): Promise<void> 
   const draft = new File(folder(), `.${name}.part`);
   try {
     await draft.write(jpeg);
+    // On Android, a write that fills the disk stops short without an error.
+    if (draft.size !== jpeg.length) throw new Error("The photo was not written whole");
     await draft.move(new File(folder(), name), { overwrite: true });
   } catch (error) {
     if (draft.exists) await draft.delete();

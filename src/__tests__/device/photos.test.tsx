@@ -77,6 +77,12 @@ test("a refused camera offers the settings, and the photo stays optional", async
   ]);
 });
 
+test("refused storage, which an old Android's camera needs, also offers the settings", async () => {
+  picker.launchCameraAsync.mockRejectedValueOnce({ code: "ERR_USER_REJECTED_PERMISSIONS" });
+  await addPhoto("Take a photo");
+  expect(screen.getByRole("button", { name: "Open settings" })).toBeOnTheScreen();
+});
+
 test("cancelling changes nothing, and a picture that cannot be read says so", async () => {
   picker.launchCameraAsync
     .mockResolvedValueOnce({ canceled: true, assets: null })

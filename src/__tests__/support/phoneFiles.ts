@@ -1,4 +1,6 @@
-/** expo-file-system in memory. As on a phone, a write to a full disk leaves half a file and throws. */
+import { Platform } from "react-native";
+
+/** expo-file-system in memory. As on a phone, a write to a full disk leaves half a file. */
 export const disk = {
   files: new Map(),
   folders: new Set(),
@@ -62,7 +64,8 @@ export class File extends Entry {
     if (this.exists && !overwrite) throw new Error("File already exists");
     this.write("");
   }
-  write(content, { append } = {}) {
+  /** Android does not notice a short write of bytes, unless it goes through a handle. */
+  write(content, { append, checked = Platform.OS === "ios" || !content.buffer } = {}) {
     if (!disk.folders.has(parentOf(this.uri))) throw new Error("No such folder");
     const bytes = Buffer.from(content);
     const written = disk.full ? bytes.subarray(0, bytes.length >> 1) : bytes;
@@ -70,7 +73,7 @@ export class File extends Entry {
       this.uri,
       append && this.exists ? Buffer.concat([this.bytesSync(), written]) : written
     );
-    if (disk.full && bytes.length > 0) throw new Error("No space left on device");
+    if (checked && disk.full && bytes.length > 0) throw new Error("No space left on device");
   }
   bytesSync() {
     if (!this.exists) throw new Error("No such file");
@@ -99,7 +102,7 @@ export class File extends Entry {
         this.offset += bytes.length;
         return bytes;
       },
-      writeBytes: bytes => file.write(bytes, { append: true }),
+      writeBytes: bytes => file.write(bytes, { append: true, checked: true }),
       close() {},
     };
   }
