@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { GenerateSamplesButton } from "@/components/samples/GenerateSamplesButton";
+import { RestoreButton } from "@/components/settings/RestoreButton";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { EmptyView } from "@/components/ui/EmptyView";
@@ -17,6 +18,7 @@ export function Welcome(): ReactElement {
           onPress={() => router.navigate("/staff/new")}
         />
         <GenerateSamplesButton />
+        <RestoreButton />
       </EmptyView>
     </Card>
   );

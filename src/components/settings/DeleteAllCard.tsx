@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Card } from "@/components/ui/Card";
-import { withProgress } from "@/components/ui/progress";
+import { withProgress } from "@/components/ui/withProgress";
 import { i18n } from "@/i18n/setup";
 import { deleteAllData } from "@/store/backup";
 import { present } from "@/store/overlays";
@@ -12,7 +12,7 @@ import { DeleteAllDialog } from "./DeleteAllDialog";
 async function askAndDelete(): Promise<void> {
   if (!(await present<boolean>(close => <DeleteAllDialog onAnswer={close} />))) return;
   try {
-    await withProgress(i18n.t("deleteAll.working"), deleteAllData);
+    await withProgress(i18n.t("deleteAll.working"), deleteAllData, { cancellable: false });
     showToast(i18n.t("deleteAll.done"));
   } catch {
     showError(i18n.t("deleteAll.failed"));

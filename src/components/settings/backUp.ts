@@ -1,5 +1,5 @@
 import { tell } from "@/components/ui/ask";
-import { withProgress } from "@/components/ui/progress";
+import { withProgress } from "@/components/ui/withProgress";
 import { i18n } from "@/i18n/setup";
 import { BackupRefused } from "@/lib/backup/format";
 import { type MadeBackup, makeBackup } from "@/store/backup";
@@ -17,7 +17,9 @@ function failureText(error: unknown): string {
 export async function backUp(): Promise<void> {
   let made: MadeBackup;
   try {
-    made = await withProgress(i18n.t("backup.working"), makeBackup);
+    made = await withProgress(i18n.t("backup.working"), run => makeBackup(run.onProgress), {
+      cancellable: false,
+    });
   } catch (error) {
     return tell(i18n.t("backup.failedTitle"), failureText(error));
   }

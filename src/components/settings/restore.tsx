@@ -1,5 +1,5 @@
 import { tell } from "@/components/ui/ask";
-import { withProgress } from "@/components/ui/progress";
+import { withProgress } from "@/components/ui/withProgress";
 import { pickFile } from "@/device/pickedFile";
 import type { PickedFile } from "@/device/pickedFileTypes";
 import { i18n } from "@/i18n/setup";
@@ -10,6 +10,8 @@ import { showToast } from "@/store/toast";
 import { ReplaceDialog } from "./ReplaceDialog";
 import { LIMIT_VALUES } from "./wording";
 
+const TO_THE_END = { cancellable: false };
+
 /** Resolves to why nothing was restored, if that needs saying. */
 async function pickAndRestore(): Promise<string | undefined> {
   let file: PickedFile | null = null;
@@ -17,14 +19,20 @@ async function pickAndRestore(): Promise<string | undefined> {
   try {
     const picked = (file = await pickFile());
     if (!picked) return undefined;
-    const backup = await withProgress(i18n.t("restore.checking"), report =>
-      checkBackup(picked, report)
+    const backup = await withProgress(
+      i18n.t("restore.checking"),
+      run => checkBackup(picked, run.onProgress),
+      TO_THE_END
     );
     if (!(await present<boolean>(close => <ReplaceDialog backup={backup} onAnswer={close} />))) {
       return undefined;
     }
     otherwise = i18n.t("restore.failed");
-    await withProgress(i18n.t("restore.working"), report => restoreBackup(backup, report));
+    await withProgress(
+      i18n.t("restore.working"),
+      run => restoreBackup(backup, run.onProgress),
+      TO_THE_END
+    );
     showToast(i18n.t("restore.done"));
     return undefined;
   } catch (error) {

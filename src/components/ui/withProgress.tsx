@@ -1,42 +1,54 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { createStore, type StoreApi, useStore } from "zustand";
+import { warnBeforeUnload } from "@/device/unload";
+import { useFormat } from "@/hooks/useSettings";
 import { present } from "@/store/overlays";
 import { Bar } from "./Bar";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
+import { Text } from "./Text";
 
 interface Props {
   readonly title: string;
   readonly progress: StoreApi<number>;
-  readonly onCancel: () => void;
+  readonly onCancel?: () => void;
 }
 
 function ProgressDialog({ title, progress, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const share = useStore(progress);
   return (
     <Dialog
       title={title}
-      buttons={<Button kind="secondary" label={t("common.cancel")} onPress={onCancel} />}
+      buttons={
+        onCancel && <Button kind="secondary" label={t("common.cancel")} onPress={onCancel} />
+      }
     >
       <Bar label={title} slices={[{ share, tone: "accent" }]} />
+      <Text aria-hidden variant="detail" ink="second">
+        {format.percent(share)}
+      </Text>
     </Dialog>
   );
 }
 
-/** Shows a bar and Cancel until `work` ends. It is up to the work to stop when it is cancelled. */
+/** Covers the app with a bar until `work` ends. It is up to the work to stop when it is cancelled. */
 export async function withProgress<T>(
   title: string,
-  work: (run: { signal: AbortSignal; onProgress: (done: number) => void }) => Promise<T>
+  work: (run: { signal: AbortSignal; onProgress: (done: number) => void }) => Promise<T>,
+  { cancellable = true }: { cancellable?: boolean } = {}
 ): Promise<T> {
   const control = new AbortController();
   const progress = createStore(() => 0);
+  const cancel = cancellable ? () => control.abort() : undefined;
+  const stopWarning = warnBeforeUnload();
   let hide = (): void => undefined;
   void present(
     close => {
       hide = close;
-      return <ProgressDialog title={title} progress={progress} onCancel={() => control.abort()} />;
+      return <ProgressDialog title={title} progress={progress} onCancel={cancel} />;
     },
     { dismissible: false }
   );
@@ -48,5 +60,6 @@ export async function withProgress<T>(
     });
   } finally {
     hide();
+    stopWarning?.();
   }
 }
