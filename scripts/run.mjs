@@ -15,6 +15,8 @@ const env = {
   // Expo otherwise calls its own servers for telemetry, version checks and a debugger download.
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
+  // Even offline, it would fetch app.json's schema when a phone connects, only to find the icon.
+  EXPO_UNIVERSE_DIR: join(root, "scripts", "expo-schema"),
   // Not in a terminal, where this would also take away the QR code and the keys.
   ...(process.stdout.isTTY ? {} : { EXPO_UNSTABLE_HEADLESS: "1" }),
 };
