@@ -8,9 +8,9 @@ import { PlusJakartaSans_400Regular } from "@expo-google-fonts/plus-jakarta-sans
 import { PlusJakartaSans_600SemiBold } from "@expo-google-fonts/plus-jakarta-sans/600SemiBold";
 import { PlusJakartaSans_800ExtraBold } from "@expo-google-fonts/plus-jakarta-sans/800ExtraBold";
 import Feather from "@react-native-vector-icons/feather/fonts/Feather.ttf";
-import { loadAsync } from "expo-font";
 import type { Language } from "@/lib/records/model";
 import { fontName, ICON_FONT, type Typeface, type Weight } from "@/theme";
+import { loadFontFiles } from "./fontLoader";
 
 const FILES: Record<Exclude<Typeface, "system">, Record<Weight, number>> = {
   DMSans: { regular: DMSans_400Regular, semibold: DMSans_600SemiBold, heavy: DMSans_800ExtraBold },
@@ -37,7 +37,7 @@ const TYPEFACES: Partial<Record<Language, Typeface>> = {
 
 /** Resolves even if it fails: the app still works with its icons missing. */
 export function loadIcons(): Promise<void> {
-  return loadAsync(ICON_FONT, Feather).catch(() => undefined);
+  return loadFontFiles({ [ICON_FONT]: Feather }).catch(() => undefined);
 }
 
 /** Loads a language's typeface and names it. The system's stands in if that fails. */
@@ -48,7 +48,7 @@ export async function loadTypeface(language: Language): Promise<Typeface> {
   const files = Object.fromEntries(
     weights.map(([weight, file]) => [fontName(typeface, weight), file])
   );
-  return loadAsync(files).then(
+  return loadFontFiles(files).then(
     () => typeface,
     () => "system"
   );

@@ -23,7 +23,7 @@ export const settings = {
     tooBig:
       "A backup holds up to {{megabytes, number}} MB and {{files, number}} files, and your data needs more. Delete old records or photos, then try again.",
     badRecord:
-      "A saved record is faulty ({{place}}), so the file could not be restored. Your data has not changed.",
+      "A saved record is faulty ({{place}}), so a backup made now would not restore. Your data has not changed.",
     photosLeftOutTitle: "Photos left out",
     photosLeftOut_one:
       "{{count, number}} photo could not be read and is not in the backup: {{names}}.",
@@ -79,9 +79,9 @@ export const settings = {
   },
   deleteAll: {
     action: "Delete all data",
-    detail: "Every record and photo on this phone",
+    detail: "All of the app's records and photos",
     question: "Delete all data?",
-    body: "Every record and photo on this phone will be deleted. This cannot be undone.",
+    body: "All of the app's records and photos will be deleted. This cannot be undone.",
     prompt: "Type {{word}} to confirm",
     working: "Deleting all data",
     done: "All data deleted",

@@ -42,11 +42,11 @@ export const id: Words = {
     ],
     Info: [
       "Pemindai baru sudah datang",
-      "Ambil satu di awal sif, lalu isi dayanya kembali sebelum pulang.",
+      "Ambil satu di awal shift, lalu isi dayanya kembali sebelum pulang.",
     ],
     General: [
       "Terima kasih atas kerja keras bulan ini",
-      "Semua pesanan terkirim tepat waktu. Ada buah dan kopi di ruang istirahat untuk semua sif.",
+      "Semua pesanan terkirim tepat waktu. Ada buah dan kopi di ruang istirahat untuk semua shift.",
     ],
   },
 };

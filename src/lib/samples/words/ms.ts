@@ -12,7 +12,7 @@ export const ms: Words = {
   shiftLabel: (period, area) => `${area} ${period}`,
   shiftNotes: {
     dock: "Dua lori tiba pada jam pertama. Pastikan pintu 2 tidak terhalang.",
-    packing: "Bungkus pesanan segera dahulu. Kurier tidak akan menunggu.",
+    packing: "Dahulukan pesanan segera. Kurier tidak akan menunggu.",
     stock: "Tambah stok di rak lorong A terlebih dahulu.",
   },
   products: [
