@@ -94,13 +94,13 @@ test("By person adds someone from an empty cell and moves them from a filled one
     ["2027-03-03", "14:00-20:00", [], { label: "Late" }],
   ]);
   await app.launch({ url: "/schedule?view=people", data: { ...data, staff: [mai, ravi] } });
-  await app.tap(/^Mai, Tuesday.*Off/);
+  await app.tap(/^Mai, Tue.*Off/);
   await app.tap(/^Dock/);
-  await app.tap(/^Mai, Tuesday.*06:00–14:00 Scheduled/);
+  await app.tap(/^Mai, Tue.*06:00–14:00 Scheduled/);
   await app.tap("Move to another shift");
   await app.tap(/^Wednesday/);
   await app.tap(/^Late/);
-  await expect(app.control(/^Mai, Tuesday.*Off/)).toBeVisible();
+  await expect(app.control(/^Mai, Tue.*Off/)).toBeVisible();
   await expect(page.getByTestId("person-week").filter({ hasText: "Mai" })).toContainText("6 h");
 });
 

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { CallButton } from "@/components/staff/CallButton";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
@@ -48,9 +49,14 @@ export const RollCallRow = memo(function RollCallRow({
   return (
     <Card compact testID="roll-call-row">
       <HStack gap="md" top>
-        <Touchable aria-label={name} onPress={() => router.push(`/staff/${person.id}`)}>
+        <View>
           <Avatar person={person} size={56} />
-        </Touchable>
+          <Touchable
+            aria-label={name}
+            onPress={() => router.push(`/staff/${person.id}`)}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
         <VStack gap="none" grow>
           <Text variant="strong">{name}</Text>
           {covered && (

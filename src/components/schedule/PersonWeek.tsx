@@ -48,7 +48,7 @@ function Cell({ person, name, day, duties }: CellProps): ReactElement {
     <Touchable
       aria-label={format.list([
         name,
-        format.day(day, "long"),
+        format.day(day, "short"),
         ...(first ? spoken : [t("schedule.off")]),
       ])}
       disabled={!first && !person.active}
