@@ -122,6 +122,7 @@ export const measure = {
   /** The least a thumb in a glove can hit. */
   target: 44,
   control: 48,
+  header: 68,
   chip: 36,
   fab: 56,
   /** How far a finger travels before it counts as a swipe. */

@@ -84,6 +84,7 @@ test.each([
   ["ravi", "R"],
   ["김하늘", "김"],
   ["कोमल शर्मा", "को"],
+  ["प्रिया पाल", "प्रि"],
   ["🙂", "🙂"],
 ])("%s shows as %s", (name, initials) => {
   expect(initialsOf(name, 2)).toBe(initials);

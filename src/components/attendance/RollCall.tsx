@@ -2,15 +2,19 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { deleteShift } from "@/components/schedule/removalActions";
+import { shiftIcon } from "@/components/schedule/shiftIcon";
 import { NobodyMatches } from "@/components/staff/NobodyMatches";
 import { Button } from "@/components/ui/Button";
 import { EmptyView } from "@/components/ui/EmptyView";
+import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { List } from "@/components/ui/List";
 import { showMenu } from "@/components/ui/menu";
 import { Notice } from "@/components/ui/Notice";
+import { SampleTag } from "@/components/ui/SampleTag";
 import { Screen } from "@/components/ui/Screen";
 import { SearchBox } from "@/components/ui/SearchBox";
+import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { goBack } from "@/hooks/navigation";
 import { usePhase } from "@/hooks/useClock";
@@ -57,15 +61,24 @@ export function RollCall({ shift }: { readonly shift: Shift }): ReactElement {
     <Screen
       back={back}
       title={wording.title(shift)}
-      subtitle={wording.when(shift)}
-      sample={shift.isSample}
       actions={
         <>
           <IconButton icon="more-horizontal" label={t("common.moreActions")} onPress={openMenu} />
           <IconButton kind="filled" icon="edit-2" label={t("common.edit")} onPress={edit} />
         </>
       }
-      toolbar={crew.length > 0 && <LiveCounts shift={shift} />}
+      toolbar={
+        <>
+          <HStack gap="xs" wrap>
+            <Icon name={shiftIcon(shift)} size={16} />
+            <Text variant="label" ink="second" fixed>
+              {wording.when(shift)}
+            </Text>
+            {shift.isSample && <SampleTag />}
+          </HStack>
+          {crew.length > 0 && <LiveCounts shift={shift} />}
+        </>
+      }
       footer={crew.length > 0 && <ConfirmTheRest shift={shift} />}
     >
       <List

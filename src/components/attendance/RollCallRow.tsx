@@ -9,6 +9,7 @@ import { Segmented } from "@/components/ui/Segmented";
 import { HStack, VStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useNarrow } from "@/hooks/useCramped";
 import { useNamer } from "@/hooks/useNamer";
 import { useRecords } from "@/hooks/useRecords";
 import { themedStyles } from "@/hooks/useTheme";
@@ -32,6 +33,7 @@ export const RollCallRow = memo(function RollCallRow({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const narrow = useNarrow();
   const nameOf = useNamer();
   const assignment = useRecords(records =>
     records.assignments.by("shiftId", shiftId).find(one => one.staffId === person.id)
@@ -46,6 +48,7 @@ export const RollCallRow = memo(function RollCallRow({
   const name = nameOf(person);
   const { id } = assignment;
   const role = t(`roles.${person.role}`);
+  const needsCover = assignment.status === "Absent" && !cover;
   return (
     <Card compact testID="roll-call-row">
       <HStack gap="md" top>
@@ -71,9 +74,13 @@ export const RollCallRow = memo(function RollCallRow({
           )}
           <HStack gap="xs" top style={styles.actionLine}>
             <Text variant="detail" ink="second" fixed numberOfLines={2} style={styles.role}>
-              {person.active ? role : `${role} · ${t("staff.inactive")}`}
+              {needsCover && narrow
+                ? ""
+                : person.active
+                  ? role
+                  : `${role} · ${t("staff.inactive")}`}
             </Text>
-            {assignment.status === "Absent" && !cover && (
+            {needsCover && (
               <Touchable
                 aria-label={t("cover.findFor", { name })}
                 onPress={() => void openCoverSheet(id)}
@@ -94,6 +101,7 @@ export const RollCallRow = memo(function RollCallRow({
           value,
           label: t(`statuses.${value}`),
           tone: STATUS_LOOK[value].tone,
+          soft: value === "Scheduled",
         }))}
         value={assignment.status}
         onChange={status =>
@@ -110,9 +118,9 @@ const useStyles = themedStyles(theme => ({
   role: { flex: 1 },
   findCover: {
     height: measure.target,
-    maxWidth: "55%",
+    maxWidth: "72%",
     justifyContent: "center",
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.md,
     borderRadius: corner.md,
     backgroundColor: theme.primary[0],
   },

@@ -3,20 +3,21 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Avatar } from "@/components/ui/Avatar";
 import { Text } from "@/components/ui/Text";
+import { useNarrow } from "@/hooks/useCramped";
 import { themedStyles } from "@/hooks/useTheme";
 import type { Staff } from "@/lib/records/model";
 import { corner, space } from "@/theme";
 
-const MOST_FACES = 3;
 const FACE = 26;
 
 /** A few overlapping faces and the head count. */
 export function Faces({ people }: { readonly people: readonly Staff[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const most = useNarrow() ? 1 : 3;
   return (
     <View role="img" aria-label={t("staff.count", { count: people.length })} style={styles.row}>
-      {people.slice(0, MOST_FACES).map((person, place) => (
+      {people.slice(0, most).map((person, place) => (
         <View key={place} style={styles.face}>
           <Avatar person={person} size={FACE} />
         </View>

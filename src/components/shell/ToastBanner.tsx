@@ -9,7 +9,7 @@ import { Appear } from "@/components/ui/Motion";
 import { Text } from "@/components/ui/Text";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { dismissToast, toastStore } from "@/store/toast";
-import { corner, space } from "@/theme";
+import { corner, measure, space } from "@/theme";
 
 const GLANCE_MS = 2500;
 const READ_AND_ACT_MS = 7000;
@@ -18,7 +18,8 @@ export function ToastBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useTheme();
-  const top = useSafeAreaInsets().top + space.sm;
+  // Under the header, so that Back and Share stay in reach while Undo is on offer.
+  const top = useSafeAreaInsets().top + measure.header;
   const toast = useStore(toastStore, state => state.toast);
   useEffect(() => {
     if (!toast) return;

@@ -23,7 +23,7 @@ export function Figure({ value, label, tone = "accent" }: Props): ReactElement {
       <Text variant="figure" ink={tone} fixed>
         {value}
       </Text>
-      <Text variant="tag" ink={tone} center>
+      <Text variant="tag" ink={tone} center fixed>
         {label}
       </Text>
     </View>

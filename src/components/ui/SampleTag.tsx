@@ -7,7 +7,7 @@ import { Text } from "./Text";
 export function SampleTag(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Text variant="caption" ink="second" style={useStyles().tag}>
+    <Text variant="caption" ink="second" fixed style={useStyles().tag}>
       {t("common.sample")}
     </Text>
   );

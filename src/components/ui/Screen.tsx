@@ -92,7 +92,7 @@ export function Screen({
 const useStyles = themedStyles(theme => ({
   screen: { flex: 1, backgroundColor: theme.canvas },
   header: {
-    minHeight: measure.target + 2 * space.md,
+    minHeight: measure.header,
     paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
   },

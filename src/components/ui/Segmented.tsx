@@ -6,10 +6,16 @@ import type { Option } from "./ChipGroup";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+interface Segment<T> extends Option<T> {
+  readonly tone?: Tone;
+  /** Outlined instead of filled when chosen, for a value that means "nothing yet". */
+  readonly soft?: boolean;
+}
+
 interface Props<T> {
   /** Names the control for a screen reader. */
   readonly label: string;
-  readonly options: readonly (Option<T> & { readonly tone?: Tone })[];
+  readonly options: readonly Segment<T>[];
   readonly value: T;
   readonly onChange: (value: T) => void;
 }
@@ -22,7 +28,10 @@ export function Segmented<T>({ label, options, value, onChange }: Props<T>): Rea
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
         const chosen = option.value === value;
-        const fill = option.tone ? theme.tones[option.tone].text : theme.primary[0];
+        const { text, tint } = theme.tones[option.tone ?? "accent"];
+        const look = option.soft
+          ? { backgroundColor: tint, borderColor: text }
+          : { backgroundColor: option.tone ? text : theme.primary[0] };
         return (
           <Touchable
             key={String(option.value)}
@@ -30,9 +39,13 @@ export function Segmented<T>({ label, options, value, onChange }: Props<T>): Rea
             aria-checked={chosen}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && { backgroundColor: fill }]}
+            style={[styles.segment, chosen && look]}
           >
-            <Text variant="label" ink={chosen ? "onPrimary" : "second"} center>
+            <Text
+              variant="label"
+              ink={!chosen ? "second" : option.soft ? option.tone : "onPrimary"}
+              center
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -59,5 +72,7 @@ const useStyles = themedStyles(theme => ({
     justifyContent: "center",
     paddingHorizontal: space.sm,
     borderRadius: corner.md,
+    borderWidth: 1,
+    borderColor: "transparent",
   },
 }));

@@ -47,11 +47,14 @@ export function fontStyle(
   return { fontSize, lineHeight, fontFamily: fontName(typeface, weight) + fallback };
 }
 
+// Without the minimum, a browser lets a long word push its neighbours off the screen.
+const SHRINKS = { flexShrink: 1, minWidth: 0 };
+
 const useStyles = themedStyles(theme => {
   const styles: Record<string, TextStyle> = { center: { textAlign: "center" } };
   for (const variant of Object.keys(textVariants) as TextVariant[]) {
-    styles[variant] = { ...fontStyle(theme, variant), flexShrink: 1 };
-    styles[`${variant}Fixed`] = { ...fontStyle(theme, variant, FIXED_SCALE), flexShrink: 1 };
+    styles[variant] = { ...fontStyle(theme, variant), ...SHRINKS };
+    styles[`${variant}Fixed`] = { ...fontStyle(theme, variant, FIXED_SCALE), ...SHRINKS };
   }
   return styles;
 });
