@@ -47,7 +47,9 @@ function parse<T>(
 export async function checkDocument(document: unknown, report?: Report): Promise<Snapshot> {
   const fields = (document ?? {}) as Fields;
   const version = fields.schemaVersion;
-  if (typeof version === "number" && version > SCHEMA_VERSION) throw new BackupRefused("newer");
+  // Other apps have a data.json with a schemaVersion too.
+  const isOurs = typeof version === "number" && ("staff" in fields || "exportedAt" in fields);
+  if (isOurs && version > SCHEMA_VERSION) throw new BackupRefused("newer");
   if (version !== SCHEMA_VERSION || !("staff" in fields)) throw new BackupRefused("notBackup");
 
   const { momentSchema, recordSchemas, settingsSchema } = await import("@/lib/schemas");
