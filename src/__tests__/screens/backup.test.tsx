@@ -59,6 +59,7 @@ test("each unfit file is refused with its own message, and nothing changes", asy
     [claiming(0, 200, 4), /is damaged/],
     [fixture("password.zip"), /has a password/],
     [zipOf({ "data.json": jsonOf().slice(0, -1) }), /must be valid JSON/],
+    [withData({ schemaVersion: "1" }), /invalid value: schemaVersion/],
     [withData({ schemaVersion: 2 }), /from a newer version/],
     [claiming(2 ** 30, good.indexOf("PK\x01\x02") + 24, 4), /The limit is 200 MB/],
     [claiming(10_001, good.length - 12, 2), /too many files. The limit is 10,000/],

@@ -48,6 +48,7 @@ export function BackupCounts({ backup }: { readonly backup: CheckedBackup }): Re
           kind === "photos"
             ? [photoNames(records.staff.all()).length, backup.photos.size]
             : [records[kind].size, backup.data[kind].length];
+        if (now + inBackup === 0 && kind !== "staff") return null;
         const spoken = t("restore.countsSpoken", { kind: name, now, inBackup });
         return (
           <HStack key={kind} accessible role="group" aria-label={knowsNow ? spoken : undefined}>
@@ -78,6 +79,6 @@ const useStyles = themedStyles(theme => ({
     borderColor: theme.border,
     backgroundColor: theme.raised,
   },
-  kind: { flex: 2 },
-  number: { flex: 1, textAlign: "right" },
+  kind: { flex: 1 },
+  number: { minWidth: "21%", textAlign: "right" },
 }));

@@ -48,9 +48,10 @@ export async function checkDocument(document: unknown, report?: Report): Promise
   const fields = (document ?? {}) as Fields;
   const version = fields.schemaVersion;
   // Other apps have a data.json with a schemaVersion too.
-  const isOurs = typeof version === "number" && ("staff" in fields || "exportedAt" in fields);
-  if (isOurs && version > SCHEMA_VERSION) throw new BackupRefused("newer");
-  if (version !== SCHEMA_VERSION || !("staff" in fields)) throw new BackupRefused("notBackup");
+  const marks = [version, fields.exportedAt, fields.assignments].filter(one => one !== undefined);
+  if (marks.length < 2) throw new BackupRefused("notBackup");
+  if (typeof version === "number" && version > SCHEMA_VERSION) throw new BackupRefused("newer");
+  if (version !== SCHEMA_VERSION) throw new BackupRefused("invalid", "schemaVersion");
 
   const { momentSchema, recordSchemas, settingsSchema } = await import("@/lib/schemas");
   const exportedAt = momentSchema.safeParse(fields.exportedAt).data;
