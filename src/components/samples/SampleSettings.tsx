@@ -6,6 +6,7 @@ import { goToTab } from "@/hooks/navigation";
 import { useRecords } from "@/hooks/useRecords";
 import { hasSamples } from "@/lib/samples/changes";
 import type { SampleOptions } from "@/lib/samples/plan";
+import { pause } from "@/lib/time/pause";
 import { present } from "@/store/overlays";
 import { addSamples } from "@/store/samples";
 import { askToRemove } from "./askToRemove";
@@ -19,7 +20,13 @@ export function SampleSettings(): ReactElement {
   async function generate(): Promise<void> {
     const options = await present<SampleOptions>(close => <GenerateSheet onChosen={close} />);
     if (!options) return;
-    if (await withProgress(t("samples.working"), run => addSamples(options, run))) goToTab("/");
+    // The pauses let the dialog and Home each be drawn apart from the work.
+    const added = await withProgress(t("samples.working"), async run => {
+      await pause();
+      return addSamples(options, run);
+    });
+    await pause();
+    if (added) goToTab("/");
   }
 
   return (

@@ -2,6 +2,7 @@ import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { i18n } from "@/i18n/setup";
 import { countSamples } from "@/lib/samples/changes";
+import { pause } from "@/lib/time/pause";
 import { present } from "@/store/overlays";
 import { currentRecords } from "@/store/records";
 import { clearSamples } from "@/store/samples";
@@ -26,5 +27,8 @@ export async function askToRemove(): Promise<void> {
       <CountGrid counts={countSamples(currentRecords())} />
     </Dialog>
   ));
-  if (agreed) await clearSamples();
+  if (!agreed) return;
+  // The dialog closes before a large set is gone through.
+  await pause();
+  await clearSamples();
 }

@@ -1,5 +1,6 @@
+import { groupInto } from "@/lib/records/table";
 import { mondayOf, plusDays, weekdayOf } from "@/lib/time/days";
-import { minutesWorked, phaseOf, wallMinute } from "@/lib/time/span";
+import { minutesWorked, type Phase, phaseOf, wallMinute } from "@/lib/time/span";
 import { type Worker, worksOn } from "./crew";
 import { cycled } from "./dice";
 import { offDuty, onDuty, type Turn } from "./rota";
@@ -104,7 +105,12 @@ function fallIll(ledger: Ledger, run: readonly Turn[], mustBeCovered: boolean): 
 export function* planMishaps(scene: Scene, turns: readonly Turn[]): Generator<void, Mishaps> {
   const { dice, options, today } = scene;
   const now = wallMinute(scene.now);
-  const inPhase = (phase: string): Turn[] => turns.filter(one => phaseOf(one.shift, now) === phase);
+  const yesterday = plusDays(today, -1);
+  // Comparing dates spares working out the times of a year of shifts in one go.
+  const phases = groupInto(turns, ({ shift }) =>
+    shift.date < yesterday ? "ended" : phaseOf(shift, now)
+  );
+  const inPhase = (phase: Phase): Turn[] => phases.get(phase) ?? [];
   const ledger: Ledger = { scene, absences: new Map(), eventful: new Map() };
   callInSick(ledger, inPhase("running"), inPhase("coming"));
 

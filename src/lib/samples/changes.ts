@@ -35,7 +35,12 @@ export function removeSamples(records: Records): Change {
   const under = (
     parent: (typeof COUNTED)[number],
     childrenOf: (id: string) => readonly { readonly id: string }[]
-  ): string[] => sampleIds(records, parent).flatMap(id => idsOf(childrenOf(id)));
+  ): string[] => {
+    const ids: string[] = [];
+    for (const id of sampleIds(records, parent))
+      for (const child of childrenOf(id)) ids.push(child.id);
+    return ids;
+  };
   return {
     remove: {
       ...Object.fromEntries(flagged),

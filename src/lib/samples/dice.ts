@@ -24,9 +24,10 @@ export function createDice(seed: number): Dice {
         .sort((a, b) => a.rank - b.rank)
         .map(({ item }) => item),
     id() {
-      let id = "";
-      while (id.length < ID_LENGTH) id += urlAlphabet.charAt(source.next() >>> 26);
-      return id;
+      // Text built with += is joined up only at its first use, which for a whole set is one long hold.
+      const codes: number[] = [];
+      while (codes.length < ID_LENGTH) codes.push(urlAlphabet.charCodeAt(source.next() >>> 26));
+      return String.fromCharCode(...codes);
     },
   };
 }

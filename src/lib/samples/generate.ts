@@ -26,10 +26,10 @@ export interface Samples {
 }
 
 /** Work between two pauses, in records. It takes a few frames on a slow phone. */
-const SLICE = 2500;
+const SLICE = 2000;
 
-/** Looking for a spell of sickness costs about as much as making this many records. */
-const SPELL_COST = 25;
+/** About how many assignments could be made in the time that each of these takes. */
+const COST = { person: 20, turn: 4, spell: 80, operation: 10 };
 
 function setScene({ seed, now, language, crew, history, pattern }: SampleRequest): Scene {
   const options = {
@@ -73,15 +73,16 @@ export async function generateSamples(
     onProgress?.((turns.length + 4 * turnsMarked) / (5 * counts.shifts));
   };
 
+  if (isDue(COST.person * staff.length)) await breathe();
   for (let week = 0; week < scene.options.history; week += 1) {
     const planned = planWeek(scene, teams, plusDays(scene.firstDay, week * 7));
     turns.push(...planned);
-    if (isDue(planned.length)) await breathe();
+    if (isDue(COST.turn * planned.length)) await breathe();
   }
 
   const planning = planMishaps(scene, turns);
   let step = planning.next();
-  for (; !step.done; step = planning.next()) if (isDue(SPELL_COST)) await breathe();
+  for (; !step.done; step = planning.next()) if (isDue(COST.spell)) await breathe();
 
   const now = wallMinute(scene.now);
   for (const turn of turns) {
@@ -91,6 +92,8 @@ export async function generateSamples(
     if (isDue(marked.length)) await breathe();
   }
 
+  const operationsCost = COST.operation * (counts.receipts + counts.checks + counts.packingOrders);
+  if (isDue(operationsCost)) await breathe();
   const data = {
     staff,
     shifts: turns.map(turn => turn.shift),
@@ -100,5 +103,6 @@ export async function generateSamples(
     ...makeOrders(scene, counts.packingOrders, staff),
     announcements: makeAnnouncements(scene, counts.announcements),
   };
+  if (isDue(operationsCost)) await breathe();
   return { data, photos };
 }
