@@ -1,3 +1,4 @@
+import { once } from "@/lib/once";
 import type { Day, DayRange } from "@/lib/time/days";
 import { isOvernight, type ShiftTimes } from "@/lib/time/span";
 
@@ -38,15 +39,7 @@ export interface Format {
   compare(a: string, b: string): number;
 }
 
-/** An Intl object is slow to make on a phone, so each is made once, and only when used. */
-function once<K, V>(make: (key: K) => V): (key: K) => V {
-  const made = new Map<K, V>();
-  return key => {
-    if (!made.has(key)) made.set(key, make(key));
-    return made.get(key) as V;
-  };
-}
-
+// An Intl object is slow to make on a phone, so each is made once, and only when used.
 export const formatFor = once((locale: string): Format => {
   // A day is wall-clock text, read and written in UTC so that no zone can move it.
   const dayText = once((style: DayStyle) => {

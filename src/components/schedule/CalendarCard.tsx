@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { once } from "@/lib/once";
 import { shiftsIn } from "@/lib/schedule/shifts";
 import { calendarWeeks, type Day, daysIn, isWithin, monthOf, weekOf } from "@/lib/time/days";
 import { space } from "@/theme";
@@ -24,6 +25,25 @@ interface Props {
   readonly onStep: (step: -1 | 1) => void;
   readonly onToday: () => void;
 }
+
+const ShiftCount = memo(function ShiftCount({
+  count,
+  unstaffed,
+}: {
+  readonly count: number;
+  readonly unstaffed: boolean;
+}): ReactElement {
+  return (
+    <HStack gap="xs" style={styles.mark}>
+      {count > 0 && <Dot tone={unstaffed ? "caution" : "accent"} />}
+      {count > 0 && (
+        <Text variant="tag" ink="second" fixed>
+          {count}
+        </Text>
+      )}
+    </HStack>
+  );
+});
 
 /** The date strip or the month grid, with a dot and a count for each day's shifts. */
 export function CalendarCard({
@@ -42,24 +62,19 @@ export function CalendarCard({
   const range = isMonth ? monthOf(date) : weekOf(date);
   const thisYear = range.to.slice(0, 4) === today.slice(0, 4);
 
+  // A month has thirty days and only a few different counts to put into words.
+  const spokenCount = once((count: number) =>
+    count > 0 ? t("schedule.shifts", { count }) : t("schedule.noShifts")
+  );
+
   function markOf(day: Day): DayMark {
     const shifts = records.shifts.by("date", day);
     const unstaffed = shifts.some(
       shift => records.assignments.by("shiftId", shift.id).length === 0
     );
     return {
-      spoken:
-        shifts.length > 0 ? t("schedule.shifts", { count: shifts.length }) : t("schedule.noShifts"),
-      content: (
-        <HStack gap="xs" style={styles.mark}>
-          {shifts.length > 0 && <Dot tone={unstaffed ? "caution" : "accent"} />}
-          {shifts.length > 0 && (
-            <Text variant="tag" ink="second" fixed>
-              {shifts.length}
-            </Text>
-          )}
-        </HStack>
-      ),
+      spoken: spokenCount(shifts.length),
+      content: <ShiftCount count={shifts.length} unstaffed={unstaffed} />,
     };
   }
 

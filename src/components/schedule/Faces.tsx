@@ -8,7 +8,7 @@ import { themedStyles } from "@/hooks/useTheme";
 import type { Staff } from "@/lib/records/model";
 import { corner, space } from "@/theme";
 
-const FACE = 26;
+const FACE = 30;
 
 /** A few overlapping faces and the head count. */
 export function Faces({ people }: { readonly people: readonly Staff[] }): ReactElement {
@@ -18,9 +18,7 @@ export function Faces({ people }: { readonly people: readonly Staff[] }): ReactE
   return (
     <View role="img" aria-label={t("staff.count", { count: people.length })} style={styles.row}>
       {people.slice(0, most).map((person, place) => (
-        <View key={place} style={styles.face}>
-          <Avatar person={person} size={FACE} />
-        </View>
+        <Avatar key={place} person={person} size={FACE} style={styles.face} />
       ))}
       <View style={styles.count}>
         <Text variant="label" ink="onPrimary" fixed>
@@ -35,11 +33,11 @@ const useStyles = themedStyles(theme => {
   const rim = { borderRadius: corner.pill, borderWidth: 2, borderColor: theme.card };
   return {
     row: { flexDirection: "row", alignItems: "center" },
-    face: { ...rim, marginRight: -space.sm, backgroundColor: theme.card },
+    face: { ...rim, marginRight: -space.sm, backgroundColor: theme.border },
     count: {
       ...rim,
-      minWidth: FACE + 4,
-      height: FACE + 4,
+      minWidth: FACE,
+      height: FACE,
       paddingHorizontal: space.xs,
       alignItems: "center",
       justifyContent: "center",

@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/useTheme";
 import { corner, measure, space } from "@/theme";
+import { useDrawAhead } from "./useDrawAhead";
 
 export const TABS = [
   { name: "index", icon: "home" },
@@ -20,6 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const styles = useStyles();
   const current = state.routes[state.index]?.name;
+  useDrawAhead(navigation, current);
   return (
     <View
       role="tablist"

@@ -60,7 +60,7 @@ export function List<T>({
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={listDismissMode}
-      drawDistance={120}
+      drawDistance={80}
       overrideProps={FIRST_DRAW}
       {...props}
     />
