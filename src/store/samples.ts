@@ -16,9 +16,12 @@ const MAKING = 0.4;
 
 type Run = Pick<CommitOptions, "onProgress" | "signal">;
 
+export const loadGenerator = (): Promise<typeof import("@/lib/samples/generate")> =>
+  import("@/lib/samples/generate");
+
 async function make(options: SampleOptions, { onProgress, signal }: Run): Promise<Samples | null> {
   try {
-    const { generateSamples } = await import("@/lib/samples/generate");
+    const { generateSamples } = await loadGenerator();
     const { language } = settingsStore.getState().settings;
     return await generateSamples({ ...options, seed: SEED, now: new Date(), language }, done => {
       if (signal?.aborted) throw new Error("Cancelled");

@@ -19,7 +19,8 @@ import { TodayTotals } from "./TodayTotals";
 export function Dashboard(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const overview = overviewAt(useRecords(), useNow());
+  // Deferred, so that redrawing it all after a restore or a year of samples never blocks a tap.
+  const overview = overviewAt(useDeferredValue(useRecords()), useNow());
   // What lies below the first screenful is drawn just after it.
   const showsAll = useDeferredValue(true, false);
   return (

@@ -35,10 +35,16 @@ export interface CoverSearch {
   };
 }
 
+function shortRestHours({ cautions }: Fit): number {
+  return Math.min(24, ...cautions.map(one => (one.kind === "shortRest" ? one.hours : 24)));
+}
+
 const ranks = (one: Candidate): number[] => [
   Number(one.absentThatDay),
   Number(!one.rested),
   one.cautions.length,
+  // Eight hours' sleep is better than coming straight off a night.
+  -shortRestHours(one),
   Number(!one.sameRole),
   one.hours,
 ];
