@@ -9,6 +9,9 @@ import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { Text } from "./Text";
 
+/** Redrawing at every report would take longer than the work. */
+const REDRAW_EVERY_MS = 200;
+
 interface Props {
   readonly title: string;
   readonly progress: StoreApi<number>;
@@ -44,6 +47,7 @@ export async function withProgress<T>(
   const progress = createStore(() => 0);
   const cancel = cancellable ? () => control.abort() : undefined;
   const stopWarning = warnBeforeUnload();
+  let drawnAt = -Infinity;
   let hide = (): void => undefined;
   void present(
     close => {
@@ -55,8 +59,11 @@ export async function withProgress<T>(
   try {
     return await work({
       signal: control.signal,
-      // Whole percents, so that fine-grained reports do not each cost a redraw.
-      onProgress: done => progress.setState(Math.round(done * 100) / 100),
+      onProgress(done) {
+        if (performance.now() - drawnAt < REDRAW_EVERY_MS) return;
+        drawnAt = performance.now();
+        progress.setState(Math.round(done * 100) / 100);
+      },
     });
   } finally {
     hide();
