@@ -14,11 +14,14 @@ interface Props {
   readonly slices: readonly Slice[];
   /** Makes it a progress bar for a screen reader. Leave it out where the numbers stand beside it. */
   readonly label?: string;
+  /** Moves in steps, for work that an animation in every frame would slow down. */
+  readonly stepped?: boolean;
 }
 
-export function Bar({ slices, label }: Props): ReactElement {
+export function Bar({ slices, label, stepped }: Props): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  const Fill = stepped ? View : Stretch;
   const percent = Math.round(100 * slices.reduce((sum, slice) => sum + slice.share, 0));
   const spoken = label
     ? ({
@@ -33,7 +36,7 @@ export function Bar({ slices, label }: Props): ReactElement {
   return (
     <View style={styles.track} {...spoken}>
       {slices.map(({ share, tone }, place) => (
-        <Stretch
+        <Fill
           key={place}
           style={{ width: `${share * 100}%`, backgroundColor: tones[tone].solid }}
         />

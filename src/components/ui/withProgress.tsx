@@ -29,7 +29,7 @@ function ProgressDialog({ title, progress, onCancel }: Props): ReactElement {
         onCancel && <Button kind="secondary" label={t("common.cancel")} onPress={onCancel} />
       }
     >
-      <Bar label={title} slices={[{ share, tone: "accent" }]} />
+      <Bar stepped label={title} slices={[{ share, tone: "accent" }]} />
       <Text aria-hidden variant="detail" ink="second">
         {format.percent(share)}
       </Text>
