@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Slice } from "@/components/ui/Bar";
 import { Figure } from "@/components/ui/Figure";
 import { HStack } from "@/components/ui/Stack";
 import { useFormat } from "@/hooks/useSettings";
@@ -8,16 +7,6 @@ import type { Tally } from "@/lib/attendance/tally";
 import { STATUS_LOOK } from "./statusLook";
 
 export const COUNT_ORDER = ["Confirmed", "Scheduled", "Absent"] as const;
-
-export const headCount = (counts: Tally): number =>
-  counts.Confirmed + counts.Scheduled + counts.Absent;
-
-export function slicesOf(counts: Tally): Slice[] {
-  return COUNT_ORDER.map(status => ({
-    share: counts[status] / (headCount(counts) || 1),
-    tone: STATUS_LOOK[status].tone,
-  }));
-}
 
 export function CountFigures({ counts }: { readonly counts: Tally }): ReactElement {
   const { t } = useTranslation();

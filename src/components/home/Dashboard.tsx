@@ -23,6 +23,7 @@ export function Dashboard(): ReactElement {
   const overview = overviewAt(useDeferredValue(useRecords()), useNow());
   // What lies below the first screenful is drawn just after it.
   const showsAll = useDeferredValue(true, false);
+  const blocksInView = Math.max(3 - overview.current.length, 0);
   return (
     <>
       <SampleBanner />
@@ -40,7 +41,7 @@ export function Dashboard(): ReactElement {
           />
         </Card>
       )}
-      {overview.today.slice(0, showsAll ? undefined : 3).map(shift => (
+      {overview.today.slice(0, showsAll ? undefined : blocksInView).map(shift => (
         <ShiftBlock key={shift.id} shift={shift} allCounts />
       ))}
       {showsAll && (

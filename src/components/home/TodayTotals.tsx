@@ -1,12 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { COUNT_ORDER, headCount, slicesOf } from "@/components/attendance/Counts";
-import { STATUS_LOOK } from "@/components/attendance/statusLook";
+import { COUNT_ORDER } from "@/components/attendance/Counts";
+import { StatusRing } from "@/components/attendance/StatusRing";
 import { Card } from "@/components/ui/Card";
-import { Dot } from "@/components/ui/Dot";
-import { Ring } from "@/components/ui/Ring";
-import { HStack, VStack } from "@/components/ui/Stack";
+import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { goToTab } from "@/hooks/navigation";
 import { useToday } from "@/hooks/useClock";
@@ -26,35 +23,11 @@ export function TodayTotals({ overview }: { readonly overview: Overview }): Reac
           {t("schedule.shifts", { count: today.length })}
         </Text>
       </HStack>
-      <HStack gap="xl" wrap>
-        <Ring slices={slicesOf(totals)}>
-          <Text variant="title" fixed>
-            {format.number(totals.Confirmed)}
-          </Text>
-          <Text variant="tag" ink="second" fixed>
-            {`/ ${format.number(headCount(totals))}`}
-          </Text>
-        </Ring>
-        <VStack style={styles.legend}>
-          {COUNT_ORDER.map(status => (
-            <HStack
-              key={status}
-              accessible
-              role="group"
-              aria-label={t("rollCall.count", {
-                number: totals[status],
-                status: t(`statuses.${status}`),
-              })}
-            >
-              <Dot tone={STATUS_LOOK[status].tone} size={10} />
-              <Text ink="second" style={styles.legend}>
-                {t(`statuses.${status}`)}
-              </Text>
-              <Text variant="heading">{format.number(totals[status])}</Text>
-            </HStack>
-          ))}
-        </VStack>
-      </HStack>
+      <StatusRing
+        counts={COUNT_ORDER.map(status => [status, totals[status]])}
+        figure={format.number(totals.Confirmed)}
+        caption={`/ ${format.number(totals.Confirmed + totals.Scheduled + totals.Absent)}`}
+      />
       {samplesLeftOut && (
         <Text variant="detail" ink="second">
           {t("home.samplesLeftOut")}
@@ -63,5 +36,3 @@ export function TodayTotals({ overview }: { readonly overview: Overview }): Reac
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ legend: { flexGrow: 1 } });

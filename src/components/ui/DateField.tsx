@@ -36,7 +36,7 @@ function DateSheet({ title, value, clearable, onPick }: SheetProps): ReactElemen
 }
 
 /** Resolves to the day, null for "No date", or undefined if dismissed. */
-export function pickDay(options: Omit<SheetProps, "onPick">): Promise<Day | null | undefined> {
+function pickDay(options: Omit<SheetProps, "onPick">): Promise<Day | null | undefined> {
   return present<Day | null>(close => <DateSheet {...options} onPick={close} />);
 }
 

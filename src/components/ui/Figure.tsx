@@ -8,17 +8,26 @@ interface Props {
   readonly value: string;
   readonly label: string;
   readonly tone?: Tone;
+  /** How many share a row, for as long as their names fit. */
+  readonly perRow?: number;
+  readonly spokenLabel?: string;
 }
 
 /** A large number over its name. Several share a wrapping row. */
-export function Figure({ value, label, tone = "accent" }: Props): ReactElement {
+export function Figure({
+  value,
+  label,
+  tone = "accent",
+  perRow = 3,
+  spokenLabel,
+}: Props): ReactElement {
   const backgroundColor = useTheme().tones[tone].tint;
   return (
     <View
       accessible
       role="group"
-      aria-label={`${value} ${label}`}
-      style={[styles.tile, { backgroundColor }]}
+      aria-label={spokenLabel ?? `${value} ${label}`}
+      style={[styles.tile, { backgroundColor, minWidth: `${84 / perRow}%` }]}
     >
       <Text variant="figure" ink={tone} fixed>
         {value}
@@ -33,10 +42,10 @@ export function Figure({ value, label, tone = "accent" }: Props): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: "28%",
     maxWidth: "100%",
     alignItems: "center",
-    padding: space.sm,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
     borderRadius: corner.lg,
   },
 });

@@ -30,11 +30,17 @@ const NONE: readonly never[] = Object.freeze([]);
 
 export function groupInto<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();
+  let lastKey: K | undefined;
+  let group: T[] | undefined;
   for (const item of items) {
     const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
+    // A shift's assignments lie side by side, and comparing two ids is cheaper than hashing one.
+    if (!group || key !== lastKey) {
+      lastKey = key;
+      group = groups.get(key);
+      if (!group) groups.set(key, (group = []));
+    }
+    group.push(item);
   }
   return groups;
 }

@@ -13,7 +13,7 @@ export const MOST_DAYS = 731;
 
 export type Period = "week" | "month" | "range";
 
-export const PERIOD_AROUND = { week: weekOf, month: monthOf } as const;
+const PERIOD_AROUND = { week: weekOf, month: monthOf } as const;
 
 export const lengthOf = ({ from, to }: DayRange): number => daysBetween(from, to) + 1;
 

@@ -17,7 +17,7 @@ export const HISTORY_CHOICES = [
 ] as const;
 export const DEFAULT_OPTIONS: SampleOptions = { crew: 12, history: 2, pattern: "roundTheClock" };
 
-export const AREAS = ["dock", "packing", "stock"] as const;
+const AREAS = ["dock", "packing", "stock"] as const;
 export type Area = (typeof AREAS)[number];
 export type Period = "morning" | "afternoon" | "day" | "night";
 
