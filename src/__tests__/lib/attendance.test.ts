@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { findCover } from "@/lib/attendance/cover";
+import { findCover, needsCover, standInFor } from "@/lib/attendance/cover";
 import { confirmTheRest, mark, markAbsent } from "@/lib/attendance/marks";
 import { overviewAt } from "@/lib/attendance/overview";
 import { personMonth } from "@/lib/attendance/personMonth";
@@ -189,4 +189,50 @@ test("Home and the person's page agree with a plain recount", () => {
     ),
     { seed: 4, numRuns: 150 }
   );
+});
+
+test("someone who missed last night is not offered as rested", () => {
+  const [mai, ravi] = [aPerson("Mai"), aPerson("Ravi")];
+  const plan = aPlan([
+    ["2027-03-02", "06:00-14:00", [[mai, "Absent"]]],
+    ["2027-03-01", "22:00-06:00", [[ravi, "Absent"], budi]],
+  ]);
+  const absence = { assignment: plan.assignments[0], shift: plan.shifts[0] };
+  expect(findCover(aWarehouse(plan).records, absence, plan.staff).free).toMatchObject([
+    { person: budi },
+    { person: ravi, rested: false, absentLastShift: true },
+  ]);
+});
+
+test("cover follows the marks: an absent cover needs their own, until the first mark is corrected", () => {
+  const plan = aPlan([
+    [
+      "2027-03-02",
+      "06:00-14:00",
+      [
+        [budi, "Absent"],
+        [aPerson("Ravi"), "Absent"],
+      ],
+    ],
+  ]);
+  const [absence, cover] = plan.assignments;
+  cover.coversAssignmentId = absence.id;
+  const warehouse = aWarehouse(plan);
+  expect(standInFor(warehouse.records, absence)).toBeUndefined();
+  expect(plan.assignments.map(one => needsCover(warehouse.records, one))).toEqual([false, true]);
+  warehouse.run(mark, { id: absence.id, status: "Confirmed" });
+  expect(needsCover(warehouse.records, cover)).toBe(false);
+});
+
+test("samples hide neither the next real shift nor an empty next week", () => {
+  const sample = { isSample: true };
+  const plan = aPlan([
+    ["2027-03-01", "14:00-22:00"],
+    ["2027-03-01", "06:00-14:00", [], sample],
+    ["2027-03-08", "06:00-14:00", [], sample],
+  ]);
+  expect(overviewAt(aWarehouse(plan).records, at("2027-03-01T07:00"))).toMatchObject({
+    current: plan.shifts.slice(0, 2),
+    emptyNextWeek: "2027-03-08",
+  });
 });

@@ -99,3 +99,41 @@ test("after a holiday, the week before it is offered", () => {
   expect(lastPlannedWeek(records, "2027-03-17")).toEqual(weekOf("2027-03-01"));
   expect(lastPlannedWeek(records, "2027-03-03")).toBeUndefined();
 });
+
+test("a shift that is already there gets the people it lacks, and keeps its marks", () => {
+  const plan = aPlan([
+    ["2027-03-01", "06:00-14:00", [mai, ravi]],
+    ["2027-03-08", "06:00-14:00", [[mai, "Absent"]]],
+  ]);
+  const warehouse = aWarehouse(plan);
+  expect(previewCopy(warehouse.records, toNextWeek).overlapping).toEqual([]);
+  warehouse.run(copyShifts, toNextWeek);
+  expect(warehouse.records.assignments.by("shiftId", plan.shifts[1].id)).toMatchObject([
+    { status: "Absent" },
+    { staffId: ravi.id },
+  ]);
+});
+
+test("of two shifts alike, the one that is missing is the one that is copied", () => {
+  const warehouse = aWarehouse(
+    aPlan([
+      ["2027-03-01", "06:00-14:00", [mai]],
+      ["2027-03-01", "06:00-14:00", [ravi]],
+      ["2027-03-08", "06:00-14:00", [ravi]],
+    ])
+  );
+  warehouse.run(copyShifts, toNextWeek);
+  expect(nextWeek(warehouse).map(shift => names(warehouse, shift))).toEqual([["Ravi"], ["Mai"]]);
+});
+
+test("the preview sees short rest before a shift that is already planned", () => {
+  const { records } = aWarehouse(
+    aPlan([
+      ["2027-03-01", "22:00-06:00", [mai]],
+      ["2027-03-09", "08:00-16:00", [mai]],
+    ])
+  );
+  expect(previewCopy(records, toNextWeek).cautions).toMatchObject([
+    { caution: { kind: "shortRest", hours: 2 } },
+  ]);
+});

@@ -71,3 +71,14 @@ test("time off from a person's page lists the shifts that need cover, one after 
     { staffId: ravi.id, status: "Scheduled", coversAssignmentId: data.assignments[0].id },
   ]);
 });
+
+test("after midnight, time off starts with the night that is running", async () => {
+  await launch({
+    at: "2027-03-02T00:30",
+    url: `/staff/${mai.id}`,
+    data: aPlan([["2027-03-01", "22:00-06:00", [mai]]]),
+  });
+  await tap("Mark absent");
+  await tap("Mark absent");
+  expect((await storedData()).assignments).toMatchObject([{ status: "Absent" }]);
+});

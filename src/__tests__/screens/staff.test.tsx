@@ -80,12 +80,16 @@ test("deleting someone with a coming shift offers Set inactive, which names the 
     url: `/staff/${mai.id}/edit`,
     data: aPlan([["2027-03-02", "06:00-14:00", [mai], { label: "Dock" }]]),
   });
+  await type("Phone", "202 555-0143");
   await tap("Delete");
   expect(screen.getByText("Mai cannot be deleted yet")).toBeOnTheScreen();
   await tap("Set inactive");
   expect(screen.getByText(/^Dock, Tue,? 2 Mar 06:00–14:00$/)).toBeOnTheScreen();
   await tap("Take them off");
-  expect(await storedData()).toMatchObject({ staff: [{ active: false }], assignments: [] });
+  expect(await storedData()).toMatchObject({
+    staff: [{ active: false, phone: "202 555-0143" }],
+    assignments: [],
+  });
   await tap("Undo");
   expect(await storedData()).toMatchObject({
     staff: [{ active: true }],

@@ -32,7 +32,7 @@ function CandidateRow({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { person, hours, rested, alsoWorks, sameRole, absentThatDay } = candidate;
+  const { person, hours, rested, alsoWorks, sameRole, absentThatDay, absentLastShift } = candidate;
   return (
     <HStack gap="md" testID="candidate">
       <VStack grow>
@@ -46,6 +46,9 @@ function CandidateRow({
         >
           <FitPills fit={candidate}>
             {absentThatDay && <Pill tone="bad" label={t("cover.absentThatDay")} />}
+            {absentLastShift && !absentThatDay && (
+              <Pill tone="bad" label={t("cover.absentLastShift")} />
+            )}
             {rested && <Pill tone="good" label={t("cover.rested")} />}
             {alsoWorks && (
               <Pill

@@ -93,7 +93,7 @@ export function RollCall({ shift }: { readonly shift: Shift }): ReactElement {
                 {t("rollCall.notStarted")}
               </Text>
             )}
-            {crew.length >= SEARCH_FROM && (
+            {(crew.length >= SEARCH_FROM || query !== "") && (
               <SearchBox label={t("staff.search")} value={query} onChange={setQuery} />
             )}
           </>

@@ -13,7 +13,7 @@ import { useNarrow } from "@/hooks/useCramped";
 import { useNamer } from "@/hooks/useNamer";
 import { useRecords } from "@/hooks/useRecords";
 import { themedStyles } from "@/hooks/useTheme";
-import { coverOf } from "@/lib/attendance/cover";
+import { absenceCoveredBy, needsCover, standInFor } from "@/lib/attendance/cover";
 import { mark } from "@/lib/attendance/marks";
 import { ATTENDANCE, type Staff } from "@/lib/records/model";
 import { commit } from "@/store/commit";
@@ -39,16 +39,16 @@ export const RollCallRow = memo(function RollCallRow({
     records.assignments.by("shiftId", shiftId).find(one => one.staffId === person.id)
   );
   const cover = useRecords(records =>
-    records.staff.get(assignment && coverOf(records, assignment)?.staffId)
+    records.staff.get(assignment && standInFor(records, assignment)?.staffId)
   );
   const covered = useRecords(records =>
-    records.staff.get(records.assignments.get(assignment?.coversAssignmentId)?.staffId)
+    records.staff.get(assignment && absenceCoveredBy(records, assignment)?.staffId)
   );
+  const isUncovered = useRecords(records => Boolean(assignment && needsCover(records, assignment)));
   if (!assignment) return null;
   const name = nameOf(person);
   const { id } = assignment;
   const role = t(`roles.${person.role}`);
-  const needsCover = assignment.status === "Absent" && !cover;
   return (
     <Card compact testID="roll-call-row">
       <HStack gap="md" top>
@@ -74,13 +74,13 @@ export const RollCallRow = memo(function RollCallRow({
           )}
           <HStack gap="xs" top style={styles.actionLine}>
             <Text variant="detail" ink="second" fixed numberOfLines={2} style={styles.role}>
-              {needsCover && narrow
+              {isUncovered && narrow
                 ? ""
                 : person.active
                   ? role
                   : `${role} · ${t("staff.inactive")}`}
             </Text>
-            {needsCover && (
+            {isUncovered && (
               <Touchable
                 aria-label={t("cover.findFor", { name })}
                 onPress={() => void openCoverSheet(id)}

@@ -11,6 +11,7 @@ import { useShiftWording } from "@/hooks/useShiftWording";
 import { dutiesMissed, markAbsent } from "@/lib/attendance/marks";
 import type { Staff } from "@/lib/records/model";
 import type { Duty } from "@/lib/schedule/shifts";
+import { futureDuties } from "@/lib/staff/rules";
 import { phaseOf } from "@/lib/time/span";
 import { commit } from "@/store/commit";
 import { present } from "@/store/overlays";
@@ -27,13 +28,18 @@ function TimeOffSheet({ person, onMarked }: Props): ReactElement {
   const wording = useShiftWording();
   const today = useToday();
   const now = useNow();
-  const [{ from, to }, setRange] = useState({ from: today, to: today });
+  const records = useRecords();
+  const [{ from, to }, setRange] = useState(() => {
+    // After midnight, the night they are missing is dated yesterday.
+    const first = futureDuties(records, person.id, now)[0]?.shift.date ?? today;
+    return { from: first < today ? first : today, to: today };
+  });
   const timeOff = { staffId: person.id, from, to };
-  const missed = dutiesMissed(useRecords(), timeOff, now);
+  const missed = dutiesMissed(records, timeOff, now);
 
   async function save(): Promise<void> {
     const undoLabel = t("person.markedAbsent", { name: person.name });
-    const { saved } = await commit((records, context) => markAbsent(records, timeOff, context), {
+    const { saved } = await commit((latest, context) => markAbsent(latest, timeOff, context), {
       undoLabel,
     });
     if (saved) onMarked(missed.filter(duty => phaseOf(duty.shift, now) !== "ended"));

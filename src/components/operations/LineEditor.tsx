@@ -53,8 +53,10 @@ export function LineEditor({ form, quantityLabel, children, ref }: Props): React
   const justAdded = useRef(false);
 
   const showLine: LineEditorHandle["showLine"] = async (index, part) => {
+    const typed = JSON.stringify(form.getValues());
     await list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
-    setFocus(`lines.${index}.${part}`);
+    // Scrolling takes a moment, and someone who has carried on typing keeps their place.
+    if (JSON.stringify(form.getValues()) === typed) setFocus(`lines.${index}.${part}`);
   };
   const addLine = (): void => {
     justAdded.current = true;

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { sharePersonWeek } from "@/components/sharing/shareSchedule";
 import { askYes } from "@/components/ui/ask";
 import { type MenuItem, showMenu } from "@/components/ui/menu";
 import { i18n } from "@/i18n/setup";
@@ -55,6 +56,11 @@ export function openCell(person: Staff, day: Day, duties: readonly Duty[]): Prom
   });
   return showMenu({ title: person.name, subtitle: format.day(day, "long") }, [
     ...items,
+    {
+      icon: "share-2",
+      title: t("person.shareWeek"),
+      onPress: () => sharePersonWeek(person.id, day),
+    },
     person.active && {
       icon: "plus",
       title: t("schedule.addAnother"),

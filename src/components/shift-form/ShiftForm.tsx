@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { deleteShift } from "@/components/schedule/removalActions";
@@ -14,7 +14,7 @@ import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useShiftWording } from "@/hooks/useShiftWording";
 import type { Shift } from "@/lib/records/model";
 import type { PlacementRefusal } from "@/lib/schedule/assignments";
-import { repeatDays } from "@/lib/schedule/saveShift";
+import { repeatDays, type ShiftDraft } from "@/lib/schedule/saveShift";
 import { readTime } from "@/lib/time/clockTime";
 import { CrewField } from "./CrewField";
 import { RepeatDays } from "./RepeatDays";
@@ -47,7 +47,11 @@ export function ShiftForm({ initial, editing, duplicating }: Props): ReactElemen
   const attempt = JSON.stringify([occasions, staffIds]);
   const [blocked, setBlocked] = useState<{ attempt: string; refusal: PlacementRefusal }>();
 
-  const save = form.handleSubmit(async values => {
+  // A tap can still land between the write and the form closing.
+  const isSaved = useRef(false);
+
+  async function submit(values: ShiftDraft): Promise<void> {
+    if (isSaved.current) return;
     const { saved, refusal } = await submitShift({
       ...values,
       id: editing?.id,
@@ -55,10 +59,11 @@ export function ShiftForm({ initial, editing, duplicating }: Props): ReactElemen
     });
     if (refusal) setBlocked({ attempt, refusal });
     if (!saved) return;
+    isSaved.current = true;
     const itsWeek = `/schedule?date=${values.date}` as const;
     const staysInView = editing || (!duplicating && values.date === initial.date);
     leave(() => (staysInView ? goBack(itsWeek) : goToTab(itsWeek)));
-  });
+  }
 
   async function remove(shift: Shift): Promise<void> {
     if (await deleteShift(shift)) leave(() => goToTab(`/schedule?date=${shift.date}`));
@@ -74,7 +79,7 @@ export function ShiftForm({ initial, editing, duplicating }: Props): ReactElemen
           {blocked?.attempt === attempt && (
             <Notice tone="bad" text={wording.refusal(blocked.refusal)} />
           )}
-          <Button label={t("common.save")} onPress={save} />
+          <Button label={t("common.save")} onPress={() => form.handleSubmit(submit)()} />
         </>
       }
     >

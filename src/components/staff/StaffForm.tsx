@@ -18,7 +18,7 @@ import { ROLES, type Staff } from "@/lib/records/model";
 import type { StaffDraft } from "@/lib/staff/rules";
 import { keepingForm, takeRecoveredForm } from "@/store/interruptedForm";
 import { PhotoWell } from "./PhotoWell";
-import { deletePerson, savePerson } from "./staffActions";
+import { askToDelete, deletePerson, savePerson } from "./staffActions";
 
 const NEW_PERSON: StaffDraft = { name: "", phone: "", role: "General", active: true };
 
@@ -69,7 +69,12 @@ export function StaffForm({ person }: { readonly person?: Staff }): ReactElement
   });
 
   async function remove(target: Staff): Promise<void> {
-    if (await deletePerson(target)) leave(() => goToTab("/staff"));
+    const answer = await askToDelete(target);
+    if (answer === "delete" && (await deletePerson(target))) leave(() => goToTab("/staff"));
+    if (answer !== "inactive") return;
+    // Through the form, so that whatever else was typed is saved too.
+    form.setValue("active", false, { shouldDirty: true });
+    await save();
   }
 
   return (

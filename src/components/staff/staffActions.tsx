@@ -85,7 +85,11 @@ export async function savePerson(
   return saved;
 }
 
-function askToDelete({ id, name, active }: Staff): Promise<"inactive" | "delete" | undefined> {
+export function askToDelete({
+  id,
+  name,
+  active,
+}: Staff): Promise<"inactive" | "delete" | undefined> {
   const { t } = i18n;
   const setInactive = active ? [{ label: t("staff.setInactive"), value: "inactive" } as const] : [];
   const needed = refuseDeletion(currentRecords(), id, clockStore.getState().now);
@@ -112,11 +116,8 @@ function askToDelete({ id, name, active }: Staff): Promise<"inactive" | "delete"
   );
 }
 
-/** Resolves to whether they were deleted or set inactive. */
+/** Resolves to whether they were deleted. */
 export async function deletePerson(person: Staff): Promise<boolean> {
-  const answer = await askToDelete(person);
-  if (answer === "inactive") return savePerson({ ...person, active: false });
-  if (answer !== "delete") return false;
   const undoLabel = i18n.t("staff.deleted", { name: person.name });
   return (
     await commit((records, context) => deleteStaff(records, person.id, context), { undoLabel })

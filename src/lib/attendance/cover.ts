@@ -11,17 +11,37 @@ export function coverOf(records: Records, absence: Assignment): Assignment | und
     .find(one => one.coversAssignmentId === absence.id);
 }
 
+/** The absence that an assignment stands in for. There is none once that mark is corrected. */
+export function absenceCoveredBy(records: Records, assignment: Assignment): Assignment | undefined {
+  const covered = records.assignments.get(assignment.coversAssignmentId);
+  return covered?.status === "Absent" ? covered : undefined;
+}
+
+/** Who really takes an absent person's place: their cover, or the cover's if they are absent too. */
+export function standInFor(records: Records, absence: Assignment): Assignment | undefined {
+  const seen = new Set<Assignment>();
+  let current: Assignment | undefined = absence;
+  while (current?.status === "Absent" && !seen.has(current)) {
+    seen.add(current);
+    current = coverOf(records, current);
+  }
+  return current === absence || current?.status === "Absent" ? undefined : current;
+}
+
 export function needsCover(records: Records, assignment: Assignment): boolean {
-  return assignment.status === "Absent" && !coverOf(records, assignment);
+  const isSpare = assignment.coversAssignmentId && !absenceCoveredBy(records, assignment);
+  return assignment.status === "Absent" && !isSpare && !coverOf(records, assignment);
 }
 
 export interface Candidate extends Fit {
   readonly person: Staff;
-  /** No caution, and no other shift that day. */
+  /** No caution, no other shift that day, and not just off sick. */
   readonly rested: boolean;
   readonly alsoWorks?: Shift;
   readonly sameRole: boolean;
   readonly absentThatDay: boolean;
+  /** They missed their last shift of the past few days, so they may still be off. */
+  readonly absentLastShift: boolean;
 }
 
 export interface CoverSearch {
@@ -41,6 +61,7 @@ function shortRestHours({ cautions }: Fit): number {
 
 const ranks = (one: Candidate): number[] => [
   Number(one.absentThatDay),
+  Number(one.absentLastShift),
   Number(!one.rested),
   one.cautions.length,
   // Eight hours' sleep is better than coming straight off a night.
@@ -79,10 +100,13 @@ export function findCover(
     } else {
       const thatDay = duties.filter(duty => duty.shift.date === shift.date);
       const fit = fitOf(duties, shift.date, [shift]);
+      const last = duties.filter(duty => duty.shift.date < shift.date).at(-1);
+      const absentLastShift = last?.assignment.status === "Absent";
       free.push({
+        absentLastShift,
         ...fit,
         person,
-        rested: fit.cautions.length === 0 && thatDay.length === 0,
+        rested: fit.cautions.length === 0 && thatDay.length === 0 && !absentLastShift,
         sameRole: person.role === role,
         absentThatDay: thatDay.some(duty => duty.assignment.status === "Absent"),
         alsoWorks: thatDay.find(duty => duty.assignment.status !== "Absent")?.shift,

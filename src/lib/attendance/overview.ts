@@ -25,6 +25,13 @@ export interface Overview {
   readonly emptyNextWeek: Day | null;
 }
 
+function currentOf(open: readonly Shift[], now: WallMinute): Shift[] {
+  const running = open.filter(shift => spanOf(shift).from <= now);
+  const next = open[running.length];
+  if (!next || (running.length > 0 && spanOf(next).from - now > HANDOVER_MINUTES)) return running;
+  return open.filter(shift => spanOf(shift).from <= spanOf(next).from);
+}
+
 export function overviewAt(records: Records, now: WallMinute): Overview {
   const day = dayOfMinute(now);
   const crew = (shift: Shift): readonly Assignment[] => records.assignments.by("shiftId", shift.id);
@@ -35,14 +42,20 @@ export function overviewAt(records: Records, now: WallMinute): Overview {
   const [ended = [], running = [], coming = []] = ["ended", "running", "coming"].map(phase =>
     nearby.filter(shift => phaseOf(shift, now) === phase)
   );
-  const nextStart = coming[0] ? spanOf(coming[0]).from : Infinity;
-  const showNext = running.length === 0 || nextStart - now <= HANDOVER_MINUTES;
   const open = [...running, ...coming];
   const today = shiftsOn(records, day);
   const counted = realFirst(today);
   const nextWeek = weekOf(plusDays(day, 7));
+  const plansForReal = nearby.some(shift => !shift.isSample);
+  const isPlanned = shiftsIn(records, nextWeek).some(shift => !shift.isSample || !plansForReal);
   return {
-    current: [...running, ...coming.filter(shift => showNext && spanOf(shift).from === nextStart)],
+    // Each kind by itself, so that a sample never hides the next real shift.
+    current: [false, true].flatMap(isSample =>
+      currentOf(
+        open.filter(shift => shift.isSample === isSample),
+        now
+      )
+    ),
     today,
     totals: tally(counted.shifts.flatMap(crew)),
     samplesLeftOut: counted.samples === "leftOut",
@@ -53,6 +66,6 @@ export function overviewAt(records: Records, now: WallMinute): Overview {
         .map(assignment => ({ assignment, shift }))
     ),
     unstaffed: open.filter(shift => crew(shift).length === 0),
-    emptyNextWeek: shiftsIn(records, nextWeek).length === 0 ? nextWeek.from : null,
+    emptyNextWeek: isPlanned ? null : nextWeek.from,
   };
 }

@@ -6,7 +6,7 @@ import { type Day, type DayRange, daysBetween, plusDays, weekOf } from "@/lib/ti
 import { newAssignment, refusePlacement, usualCrew } from "./assignments";
 import { rosterAround } from "./roster";
 import { type Duty, shiftsIn } from "./shifts";
-import { type Caution, cautionsAt } from "./workload";
+import { type Caution, cautionsAmong, worked } from "./workload";
 
 export interface CopyRequest {
   /** A day or a week. */
@@ -54,13 +54,32 @@ function planCopy(
   const overlapping: CopyPlan["overlapping"][number][] = [];
   const placed: (Duty & { person: Staff })[] = [];
 
+  const sharePeople = (original: Shift, twin: Shift): boolean => {
+    const onTwin = new Set(records.assignments.by("shiftId", twin.id).map(one => one.staffId));
+    return usualCrew(records, original.id).some(one => onTwin.has(one.staffId));
+  };
+
+  /** An existing shift stands for one original: among several alike, the one whose people it has. */
+  function takeTwin(original: Shift, copy: Shift): Shift | undefined {
+    const candidates = twins.get(likeness(copy)) ?? [];
+    if (candidates.length === 0) return undefined;
+    const alike = originals.filter(other => likeness(other) === likeness(original));
+    const waiting = alike.slice(alike.indexOf(original) + 1);
+    const twin =
+      candidates.find(one => sharePeople(original, one)) ??
+      candidates.find(one => !waiting.some(other => sharePeople(other, one)));
+    if (twin) candidates.splice(candidates.indexOf(twin), 1);
+    return twin;
+  }
+
   function copyCrew(original: Shift, shift: Shift): void {
     for (const person of usualCrew(records, original.id).flatMap(
       one => records.staff.get(one.staffId) ?? []
     )) {
       const refusal = refusePlacement(person, roster.of(person.id), shift);
       if (refusal?.refused === "inactive") inactive.add(person);
-      if (refusal?.refused === "overlap") overlapping.push({ person, shift, clash: refusal.clash });
+      if (refusal?.refused === "overlap" && refusal.clash !== shift)
+        overlapping.push({ person, shift, clash: refusal.clash });
       if (refusal) continue;
       const duty = { assignment: newAssignment(shift.id, person.id, context), shift, person };
       roster.add(duty);
@@ -72,20 +91,19 @@ function planCopy(
     for (const original of originals) {
       const date = plusDays(original.date, daysBetween(source.from, target));
       const copy = { ...original, id: context.newId(), date, updatedAt: context.now.toISOString() };
-      // Each existing shift stands for one original, so that two alike are both copied.
-      const twin = twins.get(likeness(copy))?.shift();
+      const twin = takeTwin(original, copy);
       if (twin) alreadyThere.push(twin);
       else shifts.push(copy);
-      // A twin with nobody on it, as a copy without people leaves it, still gets its crew.
-      const hasCrew = twin && records.assignments.by("shiftId", twin.id).length > 0;
-      if (withPeople && !hasCrew) copyCrew(original, twin ?? copy);
+      if (withPeople) copyCrew(original, twin ?? copy);
     }
   }
 
   const cautions = new Map<Staff, CopyPlan["cautions"][number]>();
   for (const duty of placed) {
     const { person, shift } = duty;
-    const [caution] = cautions.has(person) ? [] : cautionsAt(roster.of(person.id), duty);
+    if (cautions.has(person)) continue;
+    const others = roster.of(person.id).filter(other => other !== duty);
+    const [caution] = cautionsAmong(worked(others), shift);
     if (caution) cautions.set(person, { person, shift, caution });
   }
   const assignments = placed.map(duty => duty.assignment);

@@ -37,10 +37,14 @@ function editCrew(records: Records, old: Shift, draft: ShiftDraft, context: Rule
     context
   );
   if (draft.date === old.date) return removal;
-  // Marks and cover were about the old date.
-  const reset = staying.map(one =>
-    newAssignment(one.shiftId, one.staffId, { ...context, newId: () => one.id })
-  );
+  // The marks were about the old date. Cover stays linked, so that copies still leave it out.
+  const relinked = new Map(removal.put?.assignments?.map(one => [one.id, one]));
+  const updatedAt = context.now.toISOString();
+  const reset = staying.map((one): Assignment => ({
+    ...(relinked.get(one.id) ?? one),
+    status: "Scheduled",
+    updatedAt,
+  }));
   return { remove: removal.remove, put: { assignments: reset } };
 }
 

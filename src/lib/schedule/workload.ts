@@ -18,7 +18,7 @@ const startDay = (times: ShiftTimes): number => Math.floor(spanOf(times).from / 
 // Day 0, 1 January 1970, was a Thursday.
 const weekNumber = (day: number): number => Math.floor((day + 3) / 7);
 
-function worked(duties: readonly Duty[]): Shift[] {
+export function worked(duties: readonly Duty[]): Shift[] {
   return duties.filter(duty => duty.assignment.status !== "Absent").map(duty => duty.shift);
 }
 
@@ -58,7 +58,8 @@ function daysInARow(shifts: readonly ShiftTimes[], day: number): number {
   return last - first + 1;
 }
 
-function cautionsAmong(shifts: readonly ShiftTimes[], times: ShiftTimes): Caution[] {
+/** What working these times would mean for someone who works these other shifts. */
+export function cautionsAmong(shifts: readonly ShiftTimes[], times: ShiftTimes): Caution[] {
   const rest = shortestRest(shifts, times);
   const hours = (minutesInWeek(shifts, startDay(times)) + minutesWorked(times)) / 60;
   const days = daysInARow(shifts, startDay(times));

@@ -21,6 +21,7 @@ export const attendance = {
     alsoWorks: "Also works {{times}} that day",
     sameRole: "Same role",
     absentThatDay: "Absent that day",
+    absentLastShift: "Missed their last shift",
     nobodyFree: "Nobody is free",
     nobodyElse: "There is nobody else on the staff list.",
     onThisShift_one: "{{count, number}} person is already on this shift.",
