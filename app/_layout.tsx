@@ -28,5 +28,6 @@ export default function RootLayout(): ReactElement | null {
   }, [status]);
   useEffect(() => (status === "ready" ? runAnalytics(noOpSink) : undefined), [status]);
   if (status === "opening") return null;
-  return <Frame>{status === "ready" ? <Screens /> : <StorageProblem status={status} />}</Frame>;
+  const hasRecords = status === "ready" || status === "recentOnly";
+  return <Frame>{hasRecords ? <Screens /> : <StorageProblem status={status} />}</Frame>;
 }

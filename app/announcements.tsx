@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { AnnouncementRow } from "@/components/announcements/AnnouncementRow";
 import { FilteredList } from "@/components/operations/FilteredList";
 import { useListFilter } from "@/components/operations/useListFilter";
 import { Screen } from "@/components/ui/Screen";
 import { useRecords } from "@/hooks/useRecords";
+import { useTranslation } from "@/hooks/useTranslation";
 import { latestFirst } from "@/lib/operations/announcements";
 import { ANNOUNCEMENT_TYPES } from "@/lib/records/model";
 

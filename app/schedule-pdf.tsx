@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { PdfChoices } from "@/components/sharing/PdfChoices";
 import { shareWeekPdf } from "@/components/sharing/weekPdf";
 import { WeekPreview } from "@/components/sharing/WeekPreview";
@@ -9,6 +8,7 @@ import { MissingPage } from "@/components/ui/MissingPage";
 import { Screen } from "@/components/ui/Screen";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { isDay, weekOf } from "@/lib/time/days";
 
 export default function SchedulePdfRoute(): ReactElement {

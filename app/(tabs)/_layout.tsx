@@ -1,6 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { Platform, type ViewStyle } from "react-native";
+import { AfterHistory } from "@/components/shell/AfterHistory";
 import { TabBar, TABS } from "@/components/shell/TabBar";
 import { UnderTabBar } from "@/components/ui/ScrollBody";
 
@@ -12,6 +13,9 @@ export default function TabScreens(): ReactElement {
     <UnderTabBar value>
       <Tabs
         tabBar={props => <TabBar {...props} />}
+        screenLayout={({ route, children }) =>
+          route.name === "index" ? children : <AfterHistory>{children}</AfterHistory>
+        }
         screenOptions={({ navigation }) => ({
           headerShown: false,
           sceneStyle: navigation.isFocused() ? undefined : COVERED,

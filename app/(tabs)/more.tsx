@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { SampleSettings } from "@/components/samples/SampleSettings";
 import { BackupCard } from "@/components/settings/BackupCard";
 import { DeleteAllCard } from "@/components/settings/DeleteAllCard";
@@ -11,6 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Text } from "@/components/ui/Text";
+import { useTranslation } from "@/hooks/useTranslation";
 import app from "../../app.json";
 
 export default function MoreTab(): ReactElement {

@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CheckList } from "@/components/operations/inventory/CheckList";
 import { SEGMENTS } from "@/components/operations/looks";
 import { PackingList } from "@/components/operations/packing/PackingList";
 import { ReceiptList } from "@/components/operations/receiving/ReceiptList";
 import { Screen } from "@/components/ui/Screen";
 import { Segmented } from "@/components/ui/Segmented";
+import { useTranslation } from "@/hooks/useTranslation";
 
 export default function OperationsTab(): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { Schedule, VIEWS } from "@/components/schedule/Schedule";
 import { Button } from "@/components/ui/Button";
 import { MessagePage } from "@/components/ui/MessagePage";
-import { useTranslation } from "react-i18next";
 import { useToday } from "@/hooks/useClock";
 import { useRouteState } from "@/hooks/useRouteState";
+import { useTranslation } from "@/hooks/useTranslation";
 import { isDay } from "@/lib/time/days";
 
 export default function ScheduleTab(): ReactElement {

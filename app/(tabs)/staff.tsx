@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { NobodyMatches } from "@/components/staff/NobodyMatches";
 import { NoStaffYet } from "@/components/staff/NoStaffYet";
 import { RoleChips } from "@/components/staff/RoleChips";
@@ -14,6 +13,7 @@ import { Segmented } from "@/components/ui/Segmented";
 import { Text } from "@/components/ui/Text";
 import { useNamer } from "@/hooks/useNamer";
 import { useStaffByName } from "@/hooks/useStaffByName";
+import { useTranslation } from "@/hooks/useTranslation";
 import { filterStaff, type StaffFilter } from "@/lib/staff/search";
 
 const EVERYONE: StaffFilter = { query: "", role: null, activity: "all" };

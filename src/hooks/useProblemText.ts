@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { readProblem } from "@/lib/text/problem";
+import { useTranslation } from "./useTranslation";
 
 /** Words a form error made with `problem`. Its number is the text's `{{limit}}`. */
 export function useProblemText(message: string | undefined): string | undefined {

@@ -6,3 +6,13 @@ export function once<K, V>(make: (key: K) => V): (key: K) => V {
     return made.get(key) as V;
   };
 }
+
+/** Remembers what `make` gave for its latest arguments. */
+export function untilChanged<A extends unknown[], V>(make: (...given: A) => V): (...given: A) => V {
+  let latest: { readonly given: A; readonly made: V } | undefined;
+  return (...given) => {
+    if (!latest?.given.every((one, place) => one === given[place]))
+      latest = { given, made: make(...given) };
+    return latest.made;
+  };
+}

@@ -1,4 +1,5 @@
 import { COLLECTIONS, SCHEMA_VERSION } from "@/lib/records/model";
+import type { Day } from "@/lib/time/days";
 
 export const MANIFEST_KEY = "manifest";
 
@@ -8,8 +9,12 @@ export const SWEEP_KEY = "sweep";
 export const DOCUMENTS = [...COLLECTIONS, "settings"] as const;
 export type DocumentName = (typeof DOCUMENTS)[number];
 
-/** The keys of each document's parts, in order. */
-export type PartKeys = Record<DocumentName, readonly string[]>;
+export interface Manifest {
+  /** The keys of each document's parts, in order. */
+  readonly parts: Record<DocumentName, readonly string[]>;
+  /** Each part's `lastDay`, by its key. A part that has none is never taken for old. */
+  readonly lastDays: Readonly<Record<string, Day>>;
+}
 
 export function perDocument<T>(make: (name: DocumentName) => T): Record<DocumentName, T> {
   return Object.fromEntries(DOCUMENTS.map(name => [name, make(name)])) as Record<DocumentName, T>;
@@ -28,15 +33,19 @@ export function partKey(name: DocumentName, number: number): string {
   return number === 0 ? name : `${name}.${number}`;
 }
 
-export function writeManifest(parts: PartKeys): string {
-  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, parts });
+export function writeManifest(manifest: Manifest): string {
+  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...manifest });
 }
 
-export function readManifest(text: string): PartKeys {
-  const { schemaVersion, parts } = JSON.parse(text) as { schemaVersion: number; parts: PartKeys };
+export function readManifest(text: string): Manifest {
+  const {
+    schemaVersion,
+    parts,
+    lastDays = {},
+  } = JSON.parse(text) as Manifest & { schemaVersion: number };
   if (schemaVersion > SCHEMA_VERSION) throw new UnreadableStorage("newer");
   if (schemaVersion !== SCHEMA_VERSION || !DOCUMENTS.every(name => Array.isArray(parts[name]))) {
     throw new UnreadableStorage("damaged");
   }
-  return parts;
+  return { parts, lastDays };
 }

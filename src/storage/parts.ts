@@ -1,3 +1,4 @@
+import type { Day } from "@/lib/time/days";
 import { pause } from "@/lib/time/pause";
 
 // Android cannot read back a value over about 2 MB. At three bytes a character these stay under
@@ -12,15 +13,19 @@ export interface StoredRecord {
   readonly id?: string;
 }
 
-export interface Part {
-  readonly key: string;
+interface Contents {
   readonly records: readonly StoredRecord[];
+  /** Of shifts and assignments: none of them is on a later day. */
+  readonly lastDay?: Day;
+}
+
+export interface Part extends Contents {
+  readonly key: string;
 }
 
 /** A part that has yet to be written. */
-export interface Draft {
+export interface Draft extends Contents {
   readonly json: string;
-  readonly records: readonly StoredRecord[];
 }
 
 export function isDraft(part: Part | Draft): part is Draft {

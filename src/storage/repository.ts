@@ -1,13 +1,15 @@
 import type { KeyValueStore } from "@/device/keyValueTypes";
 import { type Change, touches } from "@/lib/records/change";
-import { COLLECTIONS, type Dataset, perCollection, type Settings } from "@/lib/records/model";
+import { COLLECTIONS, type Dataset, type Settings } from "@/lib/records/model";
 import type { Records } from "@/lib/records/records";
+import { daysAfter, withLastDays, withMovedCrews } from "./lastDays";
+import { type Layout, manifestOf, type Preview, readLayout, type Stored, storedIn } from "./layout";
 import {
   DOCUMENTS,
   type DocumentName,
+  type Manifest,
   MANIFEST_KEY,
   partKey,
-  type PartKeys,
   perDocument,
   readManifest,
   SWEEP_KEY,
@@ -16,25 +18,19 @@ import {
 } from "./manifest";
 import { type Draft, draftParts, editParts, isDraft, type Part, type StoredRecord } from "./parts";
 
-export interface Stored {
-  readonly data: Dataset;
-  readonly settings: Settings | null;
-}
-
 /** Called with the share of the work that is done, from 0 to 1. */
 export type OnProgress = (done: number) => void;
 
 /** Each write is all or nothing, even if the app is killed. Calls must not overlap. */
 export interface Repository {
   /** Rejects with UnreadableStorage, after which only `replaceAll` may write. */
-  open(): Promise<Stored>;
+  open(preview?: Preview): Promise<Stored>;
   /** `records` is the data before the change. */
   save(change: Change, records: Records, onProgress?: OnProgress): Promise<void>;
   saveSettings(settings: Settings): Promise<void>;
   replaceAll(data: Dataset, settings: Settings, onProgress?: OnProgress): Promise<void>;
 }
 
-type Layout = Record<DocumentName, readonly Part[]>;
 type Plan = Record<DocumentName, readonly (Part | Draft)[]>;
 
 // iOS keeps a value of up to 1,024 characters in a shared index, where a kill can lose it.
@@ -43,9 +39,7 @@ const OWN_FILE_LENGTH = 1025;
 /** More parts than the largest backup makes, so a run of this many unused keys is the end. */
 const PROBE_RUN = 1500;
 
-const keysOf = (layout: Layout): PartKeys =>
-  perDocument(name => layout[name].map(part => part.key));
-const listKeys = (keys: PartKeys): string[] => Object.values(keys).flat();
+const keysIn = (manifest: Manifest): Set<string> => new Set(Object.values(manifest.parts).flat());
 
 export function createRepository(store: KeyValueStore): Repository {
   /** Null until the stored data has been read whole. */
@@ -63,28 +57,19 @@ export function createRepository(store: KeyValueStore): Repository {
       () => true
     );
 
-  async function readPart(key: string): Promise<Part> {
-    const records: unknown = JSON.parse((await store.getItem(key)) ?? "null");
-    if (!Array.isArray(records) || !records.every(record => record && typeof record === "object")) {
-      throw new UnreadableStorage("damaged");
-    }
-    return { key, records };
-  }
-
-  async function readLayout(): Promise<Layout> {
-    const manifest = await store.getItem(MANIFEST_KEY);
-    hasManifest = manifest !== null;
-    if (manifest === null) {
+  async function read(preview?: Preview): Promise<Layout> {
+    const text = await store.getItem(MANIFEST_KEY);
+    hasManifest = text !== null;
+    if (text === null) {
       // The manifest is written before any part, so a part without one means that it was lost.
       const likely = DOCUMENTS.flatMap(name => [partKey(name, 0), partKey(name, 1)]);
       if ((await Promise.all(likely.map(exists))).includes(true))
         throw new UnreadableStorage("damaged");
       return perDocument(() => []);
     }
-    const keys = readManifest(manifest);
-    liveKeys = new Set(listKeys(keys));
-    const parts = await Promise.all(DOCUMENTS.map(name => Promise.all(keys[name].map(readPart))));
-    return perDocument(name => parts[DOCUMENTS.indexOf(name)] ?? []);
+    const manifest = readManifest(text);
+    liveKeys = keysIn(manifest);
+    return readLayout(store, manifest, preview);
   }
 
   /** A failed sweep costs only space, and is tried again after the next switch or start. */
@@ -136,7 +121,7 @@ export function createRepository(store: KeyValueStore): Repository {
         let key = partKey(name, number++);
         while (liveKeys.has(key)) key = partKey(name, number++);
         writes.set(key, part.json);
-        next[name].push({ key, records: part.records });
+        next[name].push({ key, records: part.records, lastDay: part.lastDay });
       }
     }
     return [next, writes];
@@ -146,10 +131,11 @@ export function createRepository(store: KeyValueStore): Repository {
   async function switchTo(plan: Plan, onProgress?: OnProgress): Promise<void> {
     if (!layout && liveKeys.size === 0) liveKeys = await probeKeys();
     const [next, writes] = placeDrafts(plan);
-    const nextKeys = new Set(listKeys(keysOf(next)));
+    const manifest = manifestOf(next);
+    const nextKeys = keysIn(manifest);
     const retired = [...liveKeys].filter(key => !nextKeys.has(key));
     if (layout && !hasManifest) {
-      await write(MANIFEST_KEY, writeManifest(keysOf(layout)));
+      await write(MANIFEST_KEY, writeManifest(manifestOf(layout)));
       hasManifest = true;
     }
     unswept = [...new Set([...unswept, ...writes.keys(), ...retired])];
@@ -160,7 +146,7 @@ export function createRepository(store: KeyValueStore): Repository {
         await write(key, json);
         onProgress?.(++written / writes.size);
       }
-      await write(MANIFEST_KEY, writeManifest(keysOf(next)));
+      await write(MANIFEST_KEY, writeManifest(manifest));
       [layout, liveKeys, hasManifest] = [next, nextKeys, true];
     } finally {
       await sweep();
@@ -177,8 +163,10 @@ export function createRepository(store: KeyValueStore): Repository {
       plan[name].length === current[name].length &&
       plan[name].every((part, at) => at === place || part === current[name][at]);
     if (!onePart || !old || !draft || !isDraft(draft)) return switchTo(plan, onProgress);
+    // The manifest vouches for the part's last day, so a later one must be written with it.
+    if ((draft.lastDay ?? "") > (old.lastDay ?? "")) return switchTo(plan, onProgress);
     await write(old.key, draft.json);
-    const saved = { key: old.key, records: draft.records };
+    const saved = { ...old, records: draft.records };
     layout = { ...current, [name]: current[name].map(part => (part === old ? saved : part)) };
   }
 
@@ -188,24 +176,20 @@ export function createRepository(store: KeyValueStore): Repository {
   }
 
   return {
-    async open() {
+    async open(preview) {
       layout = null;
-      const read = await readLayout().catch((error: unknown) => {
+      layout = await read(preview).catch((error: unknown) => {
         throw error instanceof UnreadableStorage ? error : new UnreadableStorage("damaged", error);
       });
-      layout = read;
       await resumeSweep();
-      const join = (name: DocumentName): StoredRecord[] =>
-        ([] as StoredRecord[]).concat(...read[name].map(part => part.records));
-      return {
-        data: perCollection(join) as unknown as Dataset,
-        settings: (join("settings")[0] as Settings | undefined) ?? null,
-      };
+      return storedIn(layout);
     },
 
-    async save(change, records, onProgress) {
+    async save(asked, records, onProgress) {
+      const change = withMovedCrews(asked, records);
       const current = opened();
       const plan: Plan = { ...current };
+      const dayOfShift = daysAfter(change, records);
       for (const name of COLLECTIONS.filter(collection => touches(change, collection))) {
         const replace = new Map<string, StoredRecord | null>();
         const append: StoredRecord[] = [];
@@ -214,7 +198,8 @@ export function createRepository(store: KeyValueStore): Repository {
           if (records[name].get(record.id)) replace.set(record.id, record);
           else append.push(record);
         }
-        plan[name] = await editParts(current[name], { replace, append });
+        const parts = await editParts(current[name], { replace, append });
+        plan[name] = withLastDays(name, parts, dayOfShift);
       }
       await commit(current, plan, onProgress);
     },
@@ -226,7 +211,9 @@ export function createRepository(store: KeyValueStore): Repository {
 
     async replaceAll(data, settings, onProgress) {
       const plan: Plan = perDocument(() => []);
-      for (const name of COLLECTIONS) plan[name] = await draftParts(data[name]);
+      const days = new Map(data.shifts.map(shift => [shift.id, shift.date]));
+      for (const name of COLLECTIONS)
+        plan[name] = withLastDays(name, await draftParts(data[name]), id => days.get(id));
       plan.settings = await draftParts([settings as StoredRecord]);
       await switchTo(plan, onProgress);
     },

@@ -1,7 +1,10 @@
 import { clearExports } from "@/device/exportFiles";
 import { claimSoleAccess } from "@/device/soleAccess";
+import { HOME_REACH_DAYS } from "@/lib/attendance/overview";
 import type { Dataset, Settings } from "@/lib/records/model";
 import { createRecords } from "@/lib/records/records";
+import { dayOf, plusDays } from "@/lib/time/days";
+import type { Stored } from "@/storage/layout";
 import { UnreadableStorage } from "@/storage/manifest";
 import type { CommitOptions } from "./commit";
 import { sweepPhotos } from "./photoSweep";
@@ -28,6 +31,11 @@ async function show(data: Dataset, settings: Settings): Promise<void> {
   setTimeout(prepareTables, AFTER_HOME_MS);
 }
 
+async function showRecent({ data, settings }: Stored): Promise<void> {
+  await applySettings(settings ?? firstRunSettings());
+  recordsStore.setState({ status: "recentOnly", records: createRecords(data) });
+}
+
 async function showProblem(status: "otherTab" | "damaged" | "newer"): Promise<void> {
   await applySettings(settingsStore.getState().settings);
   recordsStore.setState({ status });
@@ -39,7 +47,8 @@ export async function openRecords(): Promise<void> {
   await claimSoleAccess(() => void inTurn(() => showProblem("otherTab")));
   await inTurn(async () => {
     try {
-      const { data, settings } = await repository.open();
+      const since = plusDays(dayOf(new Date()), -HOME_REACH_DAYS);
+      const { data, settings } = await repository.open({ since, show: showRecent });
       await show(data, settings ?? firstRunSettings());
     } catch (error) {
       await showProblem(error instanceof UnreadableStorage ? error.reason : "damaged");

@@ -10,7 +10,8 @@ export interface Undoable {
 }
 
 interface RecordsState {
-  readonly status: "opening" | "otherTab" | "ready" | "damaged" | "newer";
+  /** While it is "recentOnly", older shifts are still being read and only Home may look. */
+  readonly status: "opening" | "otherTab" | "recentOnly" | "ready" | "damaged" | "newer";
   readonly records: Records;
   /** Set for as long as the latest change is one that can be undone. */
   readonly undoable: Undoable | null;

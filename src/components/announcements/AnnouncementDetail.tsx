@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RecordActions } from "@/components/operations/RecordActions";
 import { RecordCard } from "@/components/operations/RecordCard";
 import { Button } from "@/components/ui/Button";
@@ -8,6 +7,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Text } from "@/components/ui/Text";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { announcementText, deleteAnnouncement } from "@/lib/operations/announcements";
 import type { Announcement } from "@/lib/records/model";
 import { shareText } from "@/store/share";

@@ -1,7 +1,6 @@
 import type { Href } from "expo-router";
 import type { ReactElement } from "react";
 import { useFormState } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useFormSave } from "@/components/operations/useFormSave";
 import { Button } from "@/components/ui/Button";
@@ -11,6 +10,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useTranslation } from "@/hooks/useTranslation";
 import { saveAnnouncement } from "@/lib/operations/announcements";
 import { type Announcement, ANNOUNCEMENT_TYPES } from "@/lib/records/model";
 

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/Card";
 import type { Glyph } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Pill } from "@/components/ui/Pill";
 import { RowContent } from "@/components/ui/RowContent";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Announcement, AnnouncementType } from "@/lib/records/model";
 import { dayOf } from "@/lib/time/days";
 import type { Tone } from "@/theme";

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { VStack } from "@/components/ui/Stack";
 import { useRecords } from "@/hooks/useRecords";
+import { useTranslation } from "@/hooks/useTranslation";
 import { latestFirst } from "@/lib/operations/announcements";
 import { AnnouncementRow } from "./AnnouncementRow";
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { List } from "@/components/ui/List";
@@ -8,6 +7,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useNamer } from "@/hooks/useNamer";
 import { useRecords } from "@/hooks/useRecords";
 import { useShiftWording } from "@/hooks/useShiftWording";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Duty } from "@/lib/schedule/shifts";
 import { present } from "@/store/overlays";
 import { CoverStatus } from "./CoverStatus";

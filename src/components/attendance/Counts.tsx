@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Figure } from "@/components/ui/Figure";
 import { HStack } from "@/components/ui/Stack";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Tally } from "@/lib/attendance/tally";
 import { STATUS_LOOK } from "./statusLook";
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { FitPills } from "@/components/schedule/FitPills";
 import { usePlacement } from "@/components/schedule/usePlacement";
 import { CallButton } from "@/components/staff/CallButton";
@@ -17,6 +16,7 @@ import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
 import { useShiftWording } from "@/hooks/useShiftWording";
 import { useStaffByName } from "@/hooks/useStaffByName";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type Candidate, type CoverSearch, findCover } from "@/lib/attendance/cover";
 import type { Staff } from "@/lib/records/model";
 import type { Duty } from "@/lib/schedule/shifts";

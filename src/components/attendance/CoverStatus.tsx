@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Pill } from "@/components/ui/Pill";
 import { HStack } from "@/components/ui/Stack";
 import { useNamer } from "@/hooks/useNamer";
 import { useRecords } from "@/hooks/useRecords";
+import { useTranslation } from "@/hooks/useTranslation";
 import { coverOf } from "@/lib/attendance/cover";
 import type { CrewMember } from "@/lib/schedule/shifts";
 import { openCoverSheet } from "./CoverSheet";

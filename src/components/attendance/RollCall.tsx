@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { deleteShift } from "@/components/schedule/removalActions";
 import { shiftIcon } from "@/components/schedule/shiftIcon";
 import { NobodyMatches } from "@/components/staff/NobodyMatches";
@@ -21,6 +20,7 @@ import { usePhase } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useShiftWording } from "@/hooks/useShiftWording";
 import { useStaffByName } from "@/hooks/useStaffByName";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Shift } from "@/lib/records/model";
 import { searchStaff } from "@/lib/staff/search";
 import { ConfirmTheRest, LiveCounts, ShiftCautions } from "./RollCallParts";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { FewLines } from "@/components/ui/FewLines";
 import { Notice } from "@/components/ui/Notice";
 import { usePhase } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useShiftWording } from "@/hooks/useShiftWording";
+import { useTranslation } from "@/hooks/useTranslation";
 import { confirmTheRest } from "@/lib/attendance/marks";
 import { type Tally, tally } from "@/lib/attendance/tally";
 import type { Shift } from "@/lib/records/model";

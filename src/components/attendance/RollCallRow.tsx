@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CallButton } from "@/components/staff/CallButton";
 import { Avatar } from "@/components/ui/Avatar";
@@ -13,6 +12,7 @@ import { useNarrow } from "@/hooks/useCramped";
 import { useNamer } from "@/hooks/useNamer";
 import { useRecords } from "@/hooks/useRecords";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { absenceCoveredBy, needsCover, standInFor } from "@/lib/attendance/cover";
 import { mark } from "@/lib/attendance/marks";
 import { ATTENDANCE, type Staff } from "@/lib/records/model";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pill } from "@/components/ui/Pill";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { ShownStatus } from "@/lib/attendance/tally";
 import { STATUS_LOOK } from "./statusLook";
 

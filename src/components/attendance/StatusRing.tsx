@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Dot } from "@/components/ui/Dot";
 import { Ring } from "@/components/ui/Ring";
 import { HStack, VStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { ShownStatus } from "@/lib/attendance/tally";
 import { STATUS_LOOK } from "./statusLook";
 

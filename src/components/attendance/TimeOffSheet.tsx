@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { DateField } from "@/components/ui/DateField";
 import { FewLines } from "@/components/ui/FewLines";
@@ -8,6 +7,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useNow, useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useShiftWording } from "@/hooks/useShiftWording";
+import { useTranslation } from "@/hooks/useTranslation";
 import { dutiesMissed, markAbsent } from "@/lib/attendance/marks";
 import type { Staff } from "@/lib/records/model";
 import type { Duty } from "@/lib/schedule/shifts";

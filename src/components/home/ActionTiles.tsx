@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { type Glyph, Icon } from "@/components/ui/Icon";
 import { PrimaryFill } from "@/components/ui/PrimaryFill";
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useCramped } from "@/hooks/useCramped";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { corner, space } from "@/theme";
 
 interface TileProps {

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CountFigures } from "@/components/attendance/Counts";
 import { Faces } from "@/components/schedule/Faces";
 import { Card } from "@/components/ui/Card";
@@ -12,6 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { usePhase } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useShiftWording } from "@/hooks/useShiftWording";
+import { useTranslation } from "@/hooks/useTranslation";
 import { tally } from "@/lib/attendance/tally";
 import type { Shift } from "@/lib/records/model";
 import { crewOf } from "@/lib/schedule/shifts";

@@ -1,5 +1,4 @@
 import { type ReactElement, useDeferredValue } from "react";
-import { useTranslation } from "react-i18next";
 import { LatestAnnouncements } from "@/components/announcements/LatestAnnouncements";
 import { OperationsSummary } from "@/components/operations/OperationsSummary";
 import { SampleBanner } from "@/components/samples/SampleBanner";
@@ -10,6 +9,7 @@ import { RowContent } from "@/components/ui/RowContent";
 import { goToTab } from "@/hooks/navigation";
 import { useNow, useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
+import { useTranslation } from "@/hooks/useTranslation";
 import { overviewAt } from "@/lib/attendance/overview";
 import { ActionTiles } from "./ActionTiles";
 import { CurrentShift } from "./CurrentShift";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { VStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useNow, useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MINUTES_A_DAY } from "@/lib/time/clockTime";
 import { space } from "@/theme";
 

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { listAbsences } from "@/components/attendance/AbsencesSheet";
 import { shiftIcon } from "@/components/schedule/shiftIcon";
 import { ActionRow } from "@/components/ui/ActionRow";
@@ -11,6 +10,7 @@ import { SectionLabel } from "@/components/ui/SectionLabel";
 import { goToTab } from "@/hooks/navigation";
 import { useFormat } from "@/hooks/useSettings";
 import { useShiftWording } from "@/hooks/useShiftWording";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Overview } from "@/lib/attendance/overview";
 import type { Shift } from "@/lib/records/model";
 import { weekOf } from "@/lib/time/days";

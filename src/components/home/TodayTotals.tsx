@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { COUNT_ORDER } from "@/components/attendance/Counts";
 import { StatusRing } from "@/components/attendance/StatusRing";
 import { Card } from "@/components/ui/Card";
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { goToTab } from "@/hooks/navigation";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Overview } from "@/lib/attendance/overview";
 
 export function TodayTotals({ overview }: { readonly overview: Overview }): ReactElement {

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { GenerateSamplesButton } from "@/components/samples/GenerateSamplesButton";
 import { RestoreButton } from "@/components/settings/RestoreButton";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { EmptyView } from "@/components/ui/EmptyView";
+import { useTranslation } from "@/hooks/useTranslation";
 
 export function Welcome(): ReactElement {
   const { t } = useTranslation();

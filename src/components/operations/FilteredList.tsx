@@ -1,6 +1,5 @@
 import { type Href, router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ChipGroup, type Option } from "@/components/ui/ChipGroup";
@@ -8,6 +7,7 @@ import { EmptyView } from "@/components/ui/EmptyView";
 import { Fab } from "@/components/ui/Fab";
 import type { Glyph } from "@/components/ui/Icon";
 import { List } from "@/components/ui/List";
+import { useTranslation } from "@/hooks/useTranslation";
 import { space } from "@/theme";
 import type { Segment } from "./looks";
 

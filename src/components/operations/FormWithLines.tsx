@@ -1,11 +1,11 @@
 import type { Href } from "expo-router";
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { type FieldErrors, type Path, useFormState, type UseFormReturn } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Locked, NoLines, PersonRefusal } from "@/lib/operations/drafts";
 import type { Gone } from "@/lib/records/change";
 import { problem } from "@/lib/text/problem";

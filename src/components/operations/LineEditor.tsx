@@ -8,11 +8,11 @@ import {
   useRef,
 } from "react";
 import { useFieldArray, type UseFormReturn } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { TypingScrollView } from "@/components/ui/Keyboard";
 import { List } from "@/components/ui/List";
 import { SectionLabel } from "@/components/ui/SectionLabel";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { TypedLine } from "@/lib/operations/drafts";
 import { LineFields, type TypedLines } from "./LineFields";
 

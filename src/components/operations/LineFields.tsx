@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import type { Control } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { FormInput } from "@/components/ui/FormInput";
 import { IconButton } from "@/components/ui/IconButton";
 import { HStack, VStack } from "@/components/ui/Stack";
 import { useCramped } from "@/hooks/useCramped";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { TypedLine } from "@/lib/operations/drafts";
 import { space } from "@/theme";
 import { QUANTITY_KEYPAD } from "./QuantityField";

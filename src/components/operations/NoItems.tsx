@@ -1,8 +1,8 @@
 import { type Href, router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { EmptyView } from "@/components/ui/EmptyView";
+import { useTranslation } from "@/hooks/useTranslation";
 
 export function NoItems({ editPage }: { readonly editPage: Href | null }): ReactElement {
   const { t } = useTranslation();

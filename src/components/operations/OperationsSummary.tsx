@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
@@ -10,6 +9,7 @@ import { VStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { packingQueue } from "@/lib/operations/packingQueue";
 import type { Tone } from "@/theme";
 import { type Segment, SEGMENT_ICONS } from "./looks";

@@ -5,11 +5,11 @@ import {
   type FieldValues,
   useController,
 } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/Notice";
 import { PickerField } from "@/components/ui/PickerField";
 import { useNamer } from "@/hooks/useNamer";
 import { useRecords } from "@/hooks/useRecords";
+import { useTranslation } from "@/hooks/useTranslation";
 import { present } from "@/store/overlays";
 import { PersonSheet } from "./PersonSheet";
 

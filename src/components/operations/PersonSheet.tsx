@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Avatar } from "@/components/ui/Avatar";
 import { Icon } from "@/components/ui/Icon";
@@ -10,6 +9,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useNamer } from "@/hooks/useNamer";
 import { useStaffByName } from "@/hooks/useStaffByName";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Staff } from "@/lib/records/model";
 import { searchStaff } from "@/lib/staff/search";
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { Input } from "@/components/ui/Input";
 import { Text } from "@/components/ui/Text";
 import { useProblemText } from "@/hooks/useProblemText";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { LiveEntries, Meaning } from "./liveEntries";
 import { useGroupMark } from "./useGroupMark";
 

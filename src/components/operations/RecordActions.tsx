@@ -1,9 +1,9 @@
 import { type Href, router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { askYes } from "@/components/ui/ask";
 import { IconButton } from "@/components/ui/IconButton";
 import { goBack } from "@/hooks/navigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Change, Refusal } from "@/lib/records/change";
 import type { Records } from "@/lib/records/records";
 import { commit } from "@/store/commit";

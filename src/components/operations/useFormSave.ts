@@ -1,9 +1,9 @@
 import { type Href, router } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useLeaveGuard } from "@/components/ui/useLeaveGuard";
 import { newId } from "@/device/ids";
 import { goBack } from "@/hooks/navigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { FormTarget } from "@/lib/operations/drafts";
 import type { Change, Refusal, RuleContext } from "@/lib/records/change";
 import type { Records } from "@/lib/records/records";

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
-import { useTranslation } from "react-i18next";
 import type { Option } from "@/components/ui/ChipGroup";
+import { useTranslation } from "@/hooks/useTranslation";
 
 interface ListFilter<Kind> {
   /** Undefined under "All", and for a parameter that names none of them. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { HStack } from "@/components/ui/Stack";
 import { useBusy } from "@/hooks/useBusy";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Report, ReportRow } from "@/lib/report/report";
 import { exportReport } from "./exportReport";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { goToTab } from "@/hooks/navigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Report } from "@/lib/report/report";
 
 interface Props {

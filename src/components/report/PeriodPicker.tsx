@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DateField } from "@/components/ui/DateField";
 import { PeriodStepper } from "@/components/ui/PeriodStepper";
@@ -7,6 +6,7 @@ import { Segmented } from "@/components/ui/Segmented";
 import { HStack, VStack } from "@/components/ui/Stack";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type Period, periodOf, stepped, switched, withEnd } from "@/lib/report/period";
 import type { DayRange } from "@/lib/time/days";
 

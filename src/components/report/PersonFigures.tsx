@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { STATUS_LOOK } from "@/components/attendance/statusLook";
 import { Avatar } from "@/components/ui/Avatar";
@@ -10,6 +9,7 @@ import { HStack } from "@/components/ui/Stack";
 import { type Ink, Text } from "@/components/ui/Text";
 import { useNamer } from "@/hooks/useNamer";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { FIGURES } from "@/lib/report/order";
 import type { ReportRow } from "@/lib/report/report";
 import { columnLabel } from "./columnLabel";

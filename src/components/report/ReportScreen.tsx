@@ -1,5 +1,4 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { SamplesNotice } from "@/components/sharing/SamplesNotice";
 import { RoleChips } from "@/components/staff/RoleChips";
 import { List } from "@/components/ui/List";
@@ -10,6 +9,7 @@ import { useNow } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
 import { useStaffByName } from "@/hooks/useStaffByName";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Role } from "@/lib/records/model";
 import { BY_NAME, sortedRows } from "@/lib/report/order";
 import { MOST_DAYS, rangeFault } from "@/lib/report/period";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
 import { ChipStrip } from "@/components/ui/ChipGroup";
+import { useTranslation } from "@/hooks/useTranslation";
 import { COLUMNS, nextOrder, type Order } from "@/lib/report/order";
 import { columnLabel } from "./columnLabel";
 

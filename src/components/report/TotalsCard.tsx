@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StatusRing } from "@/components/attendance/StatusRing";
 import { Card } from "@/components/ui/Card";
@@ -7,6 +6,7 @@ import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useFormat } from "@/hooks/useSettings";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { COUNTED, type Figures } from "@/lib/report/report";
 import { space } from "@/theme";
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { STATUS_LOOK } from "@/components/attendance/statusLook";
 import { Card } from "@/components/ui/Card";
@@ -7,6 +6,7 @@ import { HStack, VStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useFormat } from "@/hooks/useSettings";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { COUNTED, type Report } from "@/lib/report/report";
 import { trendOf, worstBar } from "@/lib/report/trend";
 import { corner, space } from "@/theme";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { STATUS_LOOK } from "@/components/attendance/statusLook";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Card } from "@/components/ui/Card";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type Report, unmarkedShifts } from "@/lib/report/report";
 import { openUnmarked } from "./UnmarkedSheet";
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { useCramped } from "@/hooks/useCramped";
 import { useFormat } from "@/hooks/useSettings";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { COUNTED, type SampleCounts } from "@/lib/samples/plan";
 import { corner, space } from "@/theme";
 

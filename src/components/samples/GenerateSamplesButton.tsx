@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
+import { useTranslation } from "@/hooks/useTranslation";
 import { DEFAULT_OPTIONS } from "@/lib/samples/plan";
 import { addSamples, loadGenerator } from "@/store/samples";
 

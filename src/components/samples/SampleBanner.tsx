@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { Button } from "@/components/ui/Button";
@@ -7,6 +6,7 @@ import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useRecords } from "@/hooks/useRecords";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { hasSamples } from "@/lib/samples/changes";
 import { loadTips, tipsStore } from "@/store/samplesTips";
 import { corner, space } from "@/theme";

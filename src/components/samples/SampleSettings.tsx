@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { withProgress } from "@/components/ui/withProgress";
 import { goToTab } from "@/hooks/navigation";
 import { useRecords } from "@/hooks/useRecords";
+import { useTranslation } from "@/hooks/useTranslation";
 import { hasSamples } from "@/lib/samples/changes";
 import type { SampleOptions } from "@/lib/samples/plan";
 import { pause } from "@/lib/time/pause";

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { ChipStrip } from "@/components/ui/ChipGroup";
@@ -9,6 +8,7 @@ import { HStack } from "@/components/ui/Stack";
 import { goToTab } from "@/hooks/navigation";
 import { useNow, useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
+import { useTranslation } from "@/hooks/useTranslation";
 import { thingsToTry } from "@/lib/samples/thingsToTry";
 import { showTips } from "@/store/samplesTips";
 import { space } from "@/theme";

@@ -1,12 +1,17 @@
+import type { ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
+import { useRecords } from "@/hooks/useRecords";
 import { i18n } from "@/i18n/setup";
 import { countSamples } from "@/lib/samples/changes";
 import { pause } from "@/lib/time/pause";
 import { present } from "@/store/overlays";
-import { currentRecords } from "@/store/records";
 import { clearSamples } from "@/store/samples";
 import { CountGrid } from "./CountGrid";
+
+function SampleCounts(): ReactElement {
+  return <CountGrid counts={countSamples(useRecords())} />;
+}
 
 export async function askToRemove(): Promise<void> {
   const agreed = await present<true>(close => (
@@ -24,7 +29,7 @@ export async function askToRemove(): Promise<void> {
         </>
       }
     >
-      <CountGrid counts={countSamples(currentRecords())} />
+      <SampleCounts />
     </Dialog>
   ));
   if (!agreed) return;

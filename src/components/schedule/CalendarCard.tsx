@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -12,6 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { once } from "@/lib/once";
 import { shiftsIn } from "@/lib/schedule/shifts";
 import { calendarWeeks, type Day, daysIn, isWithin, monthOf, weekOf } from "@/lib/time/days";

@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { FewLines } from "@/components/ui/FewLines";
 import { Figure } from "@/components/ui/Figure";
@@ -11,6 +10,7 @@ import { useNamer } from "@/hooks/useNamer";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
 import { useShiftWording } from "@/hooks/useShiftWording";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type CopyPlan, type CopyRequest, copyShifts, previewCopy } from "@/lib/schedule/copy";
 import { commit } from "@/store/commit";
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { DateField } from "@/components/ui/DateField";
 import { Field } from "@/components/ui/Field";
 import { PeriodStepper } from "@/components/ui/PeriodStepper";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type Day, plusDays, weekOf } from "@/lib/time/days";
 import { present } from "@/store/overlays";
 import { CopyPreview } from "./CopyPreview";

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { shareDay } from "@/components/sharing/shareSchedule";
 import { IconButton } from "@/components/ui/IconButton";
@@ -10,6 +9,7 @@ import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Day } from "@/lib/time/days";
 import { space } from "@/theme";
 import { copyDay } from "./CopySheets";

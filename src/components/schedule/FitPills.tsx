@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Pill } from "@/components/ui/Pill";
 import { HStack } from "@/components/ui/Stack";
 import { useShiftWording } from "@/hooks/useShiftWording";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Fit } from "@/lib/schedule/workload";
 import { space } from "@/theme";
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { STATUS_LOOK } from "@/components/attendance/statusLook";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
@@ -13,6 +12,7 @@ import { useNamer } from "@/hooks/useNamer";
 import { useFormat } from "@/hooks/useSettings";
 import { useShiftWording } from "@/hooks/useShiftWording";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { shownStatus } from "@/lib/attendance/tally";
 import type { Staff } from "@/lib/records/model";
 import type { Duty } from "@/lib/schedule/shifts";

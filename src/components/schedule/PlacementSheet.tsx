@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { askYes } from "@/components/ui/ask";
 import { Button } from "@/components/ui/Button";
@@ -11,6 +10,7 @@ import { useBusy } from "@/hooks/useBusy";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
 import { useShiftWording } from "@/hooks/useShiftWording";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Assignment, Shift, Staff } from "@/lib/records/model";
 import { isMarked } from "@/lib/schedule/assignments";
 import { rosterAround } from "@/lib/schedule/roster";

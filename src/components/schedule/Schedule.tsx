@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { shareWeek } from "@/components/sharing/shareSchedule";
 import { Button } from "@/components/ui/Button";
 import { Fab } from "@/components/ui/Fab";
@@ -11,6 +10,7 @@ import { Segmented } from "@/components/ui/Segmented";
 import { Swipe } from "@/components/ui/Swipe";
 import { useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
+import { useTranslation } from "@/hooks/useTranslation";
 import { shiftsIn } from "@/lib/schedule/shifts";
 import { type Day, monthOf, plusDays, plusMonths, weekOf } from "@/lib/time/days";
 import { Agenda } from "./Agenda";

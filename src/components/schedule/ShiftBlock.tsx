@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COUNT_ORDER } from "@/components/attendance/Counts";
 import { StatusPill } from "@/components/attendance/StatusPill";
@@ -14,6 +13,7 @@ import { usePhase } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { shownStatus, tally } from "@/lib/attendance/tally";
 import type { Shift } from "@/lib/records/model";
 import { isNight, minutesWorked } from "@/lib/time/span";

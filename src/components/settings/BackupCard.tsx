@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { useFormat, useSettings } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { backUp } from "./backUp";
 import { restore } from "./restore";
 import { lastBackupText } from "./wording";

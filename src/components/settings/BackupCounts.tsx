@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useFormat } from "@/hooks/useSettings";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { photoNames } from "@/lib/backup/photos";
 import type { CheckedBackup } from "@/lib/backup/read";
 import { recordsStore } from "@/store/records";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Card } from "@/components/ui/Card";
 import { withProgress } from "@/components/ui/withProgress";
+import { useTranslation } from "@/hooks/useTranslation";
 import { i18n } from "@/i18n/setup";
 import { deleteAllData } from "@/store/backup";
 import { present } from "@/store/overlays";

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/ui/Icon";
 import { Sheet } from "@/components/ui/Sheet";
 import { VStack } from "@/components/ui/Stack";
@@ -7,6 +6,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useSettings } from "@/hooks/useSettings";
 import { ThemeContext, themedStyles, useTheme } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { LANGUAGE_NAMES } from "@/i18n/languages";
 import { type Language, LANGUAGES } from "@/lib/records/model";
 import { corner, measure, space } from "@/theme";

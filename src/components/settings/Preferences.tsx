@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -7,6 +6,7 @@ import { RowContent } from "@/components/ui/RowContent";
 import { Segmented } from "@/components/ui/Segmented";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useSettings } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { LANGUAGE_NAMES } from "@/i18n/languages";
 import { type Language, THEME_CHOICES } from "@/lib/records/model";
 import { present } from "@/store/overlays";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { LanguageSheet } from "@/components/settings/LanguageSheet";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Text } from "@/components/ui/Text";
+import { useTranslation } from "@/hooks/useTranslation";
 import { LANGUAGE_NAMES } from "@/i18n/languages";
 import type { Language } from "@/lib/records/model";
 import { present } from "@/store/overlays";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Wording } from "@/lib/sharing/wording";
 import { LanguageRow } from "./LanguageRow";
 import { useWording } from "./useWording";

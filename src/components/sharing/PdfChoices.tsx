@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { VStack } from "@/components/ui/Stack";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { shareChoices } from "@/store/shareChoices";
 import { LanguageRow } from "./LanguageRow";
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
+import { useTranslation } from "@/hooks/useTranslation";
 import { PAPER_ON_SCREEN, type ScheduleDocument } from "@/lib/sharing/paper";
 import { space } from "@/theme";
 

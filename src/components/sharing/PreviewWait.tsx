@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { useTheme } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 
 /** Stands where the pages will be, or would have been. */
 export function PreviewWait({ failed }: { readonly failed: boolean }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/Notice";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { ReportableShifts } from "@/lib/schedule/shifts";
 import { samplesNote } from "@/lib/sharing/wording";
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Card } from "@/components/ui/Card";
 import { Sheet } from "@/components/ui/Sheet";
 import { VStack } from "@/components/ui/Stack";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { realFirst, shiftsIn } from "@/lib/schedule/shifts";
 import { type Day, weekOf } from "@/lib/time/days";
 import { PdfChoices } from "./PdfChoices";

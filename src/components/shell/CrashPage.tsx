@@ -1,9 +1,9 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { MessagePage } from "@/components/ui/MessagePage";
 import { goToTab } from "@/hooks/navigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { Frame } from "./Frame";
 
 /** Takes the place of one screen. The tabs and the other screens go on working around it. */

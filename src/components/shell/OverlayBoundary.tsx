@@ -1,7 +1,7 @@
 import { Component, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Overlay } from "@/store/overlays";
 
 function CrashDialog({ onClose }: { readonly onClose: () => void }): ReactElement {

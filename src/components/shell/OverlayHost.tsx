@@ -7,6 +7,7 @@ import { DismissOverlay } from "@/components/ui/Sheet";
 import { onBackPress } from "@/device/backPress";
 import { themedStyles } from "@/hooks/useTheme";
 import { type Overlay, overlayStore } from "@/store/overlays";
+import { AfterHistory } from "./AfterHistory";
 import { Layer } from "./Layer";
 import { OverlayBoundary } from "./OverlayBoundary";
 
@@ -27,7 +28,9 @@ function OverlayLayer({
       </Appear>
       <AboveKeyboard onAccessibilityEscape={dismiss ?? undefined} style={styles.content}>
         <DismissOverlay value={dismiss}>
-          <OverlayBoundary overlay={overlay} />
+          <AfterHistory>
+            <OverlayBoundary overlay={overlay} />
+          </AfterHistory>
         </DismissOverlay>
       </AboveKeyboard>
     </Layer>

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { useTheme } from "@/hooks/useTheme";
 import { type InterruptedForm, recoverForm } from "@/store/interruptedForm";
 import { dismissOverlays } from "@/store/overlays";
+import { AfterHistory } from "./AfterHistory";
 
 const FORM_ROUTE = /\/(new|edit)$/;
 
@@ -21,6 +22,9 @@ export function Screens(): ReactElement {
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: canvas } }}>
       <Stack
+        screenLayout={({ route, children }) =>
+          route.name === "(tabs)" ? children : <AfterHistory>{children}</AfterHistory>
+        }
         screenOptions={({ route }) => ({
           headerShown: false,
           // Forms rise like a modal without being one, so that sheets and toasts can cover them.

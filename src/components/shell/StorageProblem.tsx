@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RestoreButton } from "@/components/settings/RestoreButton";
 import { Button } from "@/components/ui/Button";
 import { MessagePage } from "@/components/ui/MessagePage";
+import { useTranslation } from "@/hooks/useTranslation";
 import { openRecords } from "@/store/lifecycle";
 
 export function StorageProblem({

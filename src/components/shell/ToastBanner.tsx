@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -8,6 +7,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Appear } from "@/components/ui/Motion";
 import { Text } from "@/components/ui/Text";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { dismissToast, toastStore } from "@/store/toast";
 import { corner, measure, space } from "@/theme";
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { FitPills } from "@/components/schedule/FitPills";
 import { Avatar } from "@/components/ui/Avatar";
 import { IconButton } from "@/components/ui/IconButton";
@@ -10,6 +9,7 @@ import { VStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useNamer } from "@/hooks/useNamer";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { present } from "@/store/overlays";
 import { CrewPicker } from "./CrewPicker";
 import { type CrewTarget, useChosenPeople, useFits, useRoleCounts } from "./useCrewChoice";

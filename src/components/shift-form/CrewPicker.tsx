@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { NobodyMatches } from "@/components/staff/NobodyMatches";
 import { RoleChips } from "@/components/staff/RoleChips";
 import { Button } from "@/components/ui/Button";
@@ -9,6 +8,7 @@ import { SearchBox } from "@/components/ui/SearchBox";
 import { Sheet } from "@/components/ui/Sheet";
 import { HStack } from "@/components/ui/Stack";
 import { useStaffByName } from "@/hooks/useStaffByName";
+import { useTranslation } from "@/hooks/useTranslation";
 import { idsOf } from "@/lib/records/change";
 import type { Role } from "@/lib/records/model";
 import { filterStaff } from "@/lib/staff/search";

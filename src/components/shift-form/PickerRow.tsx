@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FitPills } from "@/components/schedule/FitPills";
 import { Avatar } from "@/components/ui/Avatar";
@@ -8,6 +7,7 @@ import { RowContent } from "@/components/ui/RowContent";
 import { Touchable } from "@/components/ui/Touchable";
 import { useNamer } from "@/hooks/useNamer";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Staff } from "@/lib/records/model";
 import type { Fit } from "@/lib/schedule/workload";
 import { corner, measure } from "@/theme";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
 import { ChipStrip } from "@/components/ui/ChipGroup";
 import { Field } from "@/components/ui/Field";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type Day, daysIn, weekOf } from "@/lib/time/days";
 
 interface Props {

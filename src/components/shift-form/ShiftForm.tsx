@@ -1,6 +1,5 @@
 import { type ReactElement, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { deleteShift } from "@/components/schedule/removalActions";
 import { Button } from "@/components/ui/Button";
 import { DateField } from "@/components/ui/DateField";
@@ -12,6 +11,7 @@ import { useLeaveGuard } from "@/components/ui/useLeaveGuard";
 import { goBack, goToTab } from "@/hooks/navigation";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useShiftWording } from "@/hooks/useShiftWording";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Shift } from "@/lib/records/model";
 import type { PlacementRefusal } from "@/lib/schedule/assignments";
 import { repeatDays, type ShiftDraft } from "@/lib/schedule/saveShift";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
 import { ChipStrip } from "@/components/ui/ChipGroup";
 import { FormInput } from "@/components/ui/FormInput";
@@ -10,6 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { useCramped } from "@/hooks/useCramped";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { recentPatterns } from "@/lib/schedule/recentPatterns";
 import { readTime } from "@/lib/time/clockTime";
 import { isOvernight, minutesWorked, type ShiftTimes } from "@/lib/time/span";

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Sheet } from "@/components/ui/Sheet";
 import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type ClockTime, clockTime } from "@/lib/time/clockTime";
 import { present } from "@/store/overlays";
 import { corner, measure } from "@/theme";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useRecords } from "@/hooks/useRecords";
 import { useStaffByName } from "@/hooks/useStaffByName";
+import { useTranslation } from "@/hooks/useTranslation";
 import { ROLES, type Staff } from "@/lib/records/model";
 import { rosterAround } from "@/lib/schedule/roster";
 import { type Fit, fitOf } from "@/lib/schedule/workload";

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { STATUS_LOOK } from "@/components/attendance/statusLook";
 import { StatusPill } from "@/components/attendance/StatusPill";
@@ -11,6 +10,7 @@ import { SectionLabel } from "@/components/ui/SectionLabel";
 import { HStack } from "@/components/ui/Stack";
 import { useNow } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { PersonMonth } from "@/lib/attendance/personMonth";
 import { shownStatus } from "@/lib/attendance/tally";
 import type { Day } from "@/lib/time/days";

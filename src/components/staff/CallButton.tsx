@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Staff } from "@/lib/records/model";
 import { showError, showToast } from "@/store/toast";
 

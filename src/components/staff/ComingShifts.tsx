@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Text } from "@/components/ui/Text";
 import { useNow } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
+import { useTranslation } from "@/hooks/useTranslation";
 import { futureDuties } from "@/lib/staff/rules";
 import { DutyRow } from "./DutyRow";
 

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { EmptyView } from "@/components/ui/EmptyView";
+import { useTranslation } from "@/hooks/useTranslation";
 
 export function NoStaffYet(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { EmptyView } from "@/components/ui/EmptyView";
+import { useTranslation } from "@/hooks/useTranslation";
 
 export function NobodyMatches({ onReset }: { readonly onReset: () => void }): ReactElement {
   const { t } = useTranslation();

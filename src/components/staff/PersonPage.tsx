@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { markAbsentOverDays } from "@/components/attendance/TimeOffSheet";
 import { sharePersonWeek } from "@/components/sharing/shareSchedule";
 import { Avatar } from "@/components/ui/Avatar";
@@ -15,6 +14,7 @@ import { Text } from "@/components/ui/Text";
 import { useNow, useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { personMonth } from "@/lib/attendance/personMonth";
 import type { Staff } from "@/lib/records/model";
 import { dutiesIn } from "@/lib/schedule/shifts";

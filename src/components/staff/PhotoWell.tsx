@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Image, Linking } from "react-native";
 import { askYes } from "@/components/ui/ask";
 import { IconTile } from "@/components/ui/IconTile";
@@ -9,6 +8,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import type { PhotoSource, PickedPhoto } from "@/device/photoPicker";
 import { usePhoto } from "@/hooks/usePhoto";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { showError } from "@/store/toast";
 import { corner, space } from "@/theme";
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ChipGroup } from "@/components/ui/ChipGroup";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type Role, ROLES } from "@/lib/records/model";
 
 interface Props {

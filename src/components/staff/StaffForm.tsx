@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Field } from "@/components/ui/Field";
@@ -14,6 +13,7 @@ import { newId } from "@/device/ids";
 import { type PickedPhoto, choosePicture } from "@/device/photoPicker";
 import { goToTab } from "@/hooks/navigation";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useTranslation } from "@/hooks/useTranslation";
 import { ROLES, type Staff } from "@/lib/records/model";
 import type { StaffDraft } from "@/lib/staff/rules";
 import { keepingForm, takeRecoveredForm } from "@/store/interruptedForm";

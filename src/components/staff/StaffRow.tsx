@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
 import { RowContent } from "@/components/ui/RowContent";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Staff } from "@/lib/records/model";
 
 export function ActivePill({ active }: { readonly active: boolean }): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ask, askYes } from "@/components/ui/ask";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
@@ -7,6 +6,7 @@ import { FewLines } from "@/components/ui/FewLines";
 import { type PickedPhoto, photoBytes } from "@/device/photoPicker";
 import { writePhoto } from "@/device/photoStore";
 import { useShiftWording } from "@/hooks/useShiftWording";
+import { useTranslation } from "@/hooks/useTranslation";
 import { i18n } from "@/i18n/setup";
 import type { Staff } from "@/lib/records/model";
 import type { Duty } from "@/lib/schedule/shifts";

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Day } from "@/lib/time/days";
 import { present } from "@/store/overlays";
 import { Button } from "./Button";

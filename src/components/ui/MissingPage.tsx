@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { goToTab } from "@/hooks/navigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { Button } from "./Button";
 import { MessagePage } from "./MessagePage";
 

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { calendarWeeks, type Day, plusMonths } from "@/lib/time/days";
 import { DayGrid } from "./DayGrid";
 import { PeriodStepper } from "./PeriodStepper";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { corner } from "@/theme";
 import { Text } from "./Text";
 

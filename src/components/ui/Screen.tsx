@@ -1,10 +1,10 @@
 import type { Href } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/hooks/navigation";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { measure, space } from "@/theme";
 import { IconButton } from "./IconButton";
 import { WithFooter } from "./Keyboard";

@@ -1,8 +1,8 @@
 import { createContext, type ReactElement, type ReactNode, use } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/hooks/useTheme";
+import { useTranslation } from "@/hooks/useTranslation";
 import { corner, space } from "@/theme";
 import { IconButton } from "./IconButton";
 import { Appear } from "./Motion";

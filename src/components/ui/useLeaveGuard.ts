@@ -1,8 +1,8 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { warnBeforeUnload } from "@/device/unload";
+import { useTranslation } from "@/hooks/useTranslation";
 import { askYes } from "./ask";
 
 /** Asks before a changed form is left. Returns a function that leaves without asking. */

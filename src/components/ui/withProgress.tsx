@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { createStore, type StoreApi, useStore } from "zustand";
 import { warnBeforeUnload } from "@/device/unload";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { present } from "@/store/overlays";
 import { Bar } from "./Bar";
 import { Button } from "./Button";

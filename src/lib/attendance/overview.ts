@@ -6,6 +6,9 @@ import { dayOfMinute, phaseOf, spanOf, type WallMinute } from "@/lib/time/span";
 import { needsCover } from "./cover";
 import { type Tally, tally } from "./tally";
 
+/** Nothing on Home reads an earlier shift than this, so it is drawn before those are loaded. */
+export const HOME_REACH_DAYS = 14;
+
 const LOOK_BACK_DAYS = 7;
 const LOOK_AHEAD_DAYS = 14;
 

@@ -1,6 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Fact } from "@/components/operations/Fact";
 import { createLiveEntries, type LiveEntries } from "@/components/operations/liveEntries";
 import { CHECK_TONES } from "@/components/operations/looks";
@@ -17,6 +16,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Pill } from "@/components/ui/Pill";
 import { Screen } from "@/components/ui/Screen";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { deleteCheck, recordCount } from "@/lib/operations/checks";
 import type { InventoryCheck } from "@/lib/records/model";
 import { currentRecords } from "@/store/records";

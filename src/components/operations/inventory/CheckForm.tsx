@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { FormWithLines } from "@/components/operations/FormWithLines";
 import { startingLines } from "@/components/operations/LineEditor";
 import { checkPage, CHECKS_PAGE } from "@/components/operations/pages";
@@ -11,6 +10,7 @@ import { FormInput } from "@/components/ui/FormInput";
 import { useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useTranslation } from "@/hooks/useTranslation";
 import { saveCheck } from "@/lib/operations/checks";
 import type { InventoryCheck } from "@/lib/records/model";
 

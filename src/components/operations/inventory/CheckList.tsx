@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { FilteredList } from "@/components/operations/FilteredList";
 import { CHECK_TONES, SEGMENT_ICONS } from "@/components/operations/looks";
 import { checkPage } from "@/components/operations/pages";
@@ -12,6 +11,7 @@ import { RowContent } from "@/components/ui/RowContent";
 import { Text } from "@/components/ui/Text";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { tallyResults } from "@/lib/operations/discrepancy";
 import { newestFirst } from "@/lib/operations/newestFirst";
 import { CHECK_STATUSES, type InventoryCheck } from "@/lib/records/model";

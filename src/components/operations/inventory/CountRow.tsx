@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { LiveEntries, Meaning } from "@/components/operations/liveEntries";
 import { RESULT_TONES } from "@/components/operations/looks";
@@ -12,6 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { useCramped } from "@/hooks/useCramped";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { differenceOf, resultOf } from "@/lib/operations/discrepancy";
 import { readQuantity } from "@/lib/operations/quantity";
 

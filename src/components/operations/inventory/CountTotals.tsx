@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RESULT_TONES } from "@/components/operations/looks";
 import { Figure } from "@/components/ui/Figure";
 import { HStack } from "@/components/ui/Stack";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { COUNT_RESULTS, tallyResults } from "@/lib/operations/discrepancy";
 
 export function CountTotals({ checkId }: { readonly checkId: string }): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import type { LiveEntries, Meaning } from "@/components/operations/liveEntries";
 import { QuantityField, QuantityProblem } from "@/components/operations/QuantityField";
 import { Card } from "@/components/ui/Card";
@@ -7,6 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { RowContent } from "@/components/ui/RowContent";
 import { HStack, VStack } from "@/components/ui/Stack";
 import { useRecords } from "@/hooks/useRecords";
+import { useTranslation } from "@/hooks/useTranslation";
 import { stepPacked } from "@/lib/operations/packingOrders";
 import { clampPacked, progressOf } from "@/lib/operations/packingProgress";
 import { NOT_WHOLE, readWholeNumber } from "@/lib/operations/quantity";

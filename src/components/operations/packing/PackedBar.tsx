@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { STAGE_TONES } from "@/components/operations/looks";
 import { Bar } from "@/components/ui/Bar";
 import { HStack, VStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { PackingProgress } from "@/lib/operations/packingProgress";
 
 interface Props {

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Fact } from "@/components/operations/Fact";
 import { createLiveEntries, type LiveEntries } from "@/components/operations/liveEntries";
 import { PRIORITY_TONES, STAGE_TONES } from "@/components/operations/looks";
@@ -18,6 +17,7 @@ import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { deletePackingOrder, recordPacked } from "@/lib/operations/packingOrders";
 import { progressOf } from "@/lib/operations/packingProgress";
 import type { PackingOrder } from "@/lib/records/model";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { FormWithLines } from "@/components/operations/FormWithLines";
 import { startingLines } from "@/components/operations/LineEditor";
 import { PACKING_PAGE, packingPage } from "@/components/operations/pages";
@@ -11,6 +10,7 @@ import { FormChips } from "@/components/ui/FormChips";
 import { FormInput } from "@/components/ui/FormInput";
 import { useRecords } from "@/hooks/useRecords";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useTranslation } from "@/hooks/useTranslation";
 import { savePackingOrder } from "@/lib/operations/packingOrders";
 import { type PackingOrder, PRIORITIES } from "@/lib/records/model";
 

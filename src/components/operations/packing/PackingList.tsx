@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { FilteredList } from "@/components/operations/FilteredList";
 import { PRIORITY_TONES, SEGMENT_ICONS } from "@/components/operations/looks";
 import { packingPage } from "@/components/operations/pages";
@@ -12,6 +11,7 @@ import { RowContent } from "@/components/ui/RowContent";
 import { Text } from "@/components/ui/Text";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { progressOf } from "@/lib/operations/packingProgress";
 import { PACKING_FILTERS, packingQueue } from "@/lib/operations/packingQueue";
 import type { PackingOrder } from "@/lib/records/model";

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Fact } from "@/components/operations/Fact";
 import { RECEIPT_TONES } from "@/components/operations/looks";
 import { NoItems } from "@/components/operations/NoItems";
@@ -17,6 +16,7 @@ import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Text } from "@/components/ui/Text";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
+import { useTranslation } from "@/hooks/useTranslation";
 import { completeReceipt, deleteReceipt, reopenReceipt } from "@/lib/operations/receipts";
 import type { Receipt } from "@/lib/records/model";
 import { commit } from "@/store/commit";

@@ -28,6 +28,7 @@ export const common = {
     onlySamplePeople: "Only sample people are offered, because samples and real records never mix.",
     onlyRealPeople: "Sample people are not offered, because samples and real records never mix.",
     hours: "{{hours, number(maximumFractionDigits: 1)}} h",
+    loading: "Loading",
     andMore: "and {{count, number}} more",
   },
   tabs: {
