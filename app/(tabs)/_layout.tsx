@@ -1,12 +1,9 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { Platform, type ViewStyle } from "react-native";
 import { AfterHistory } from "@/components/shell/AfterHistory";
+import { COVERED } from "@/components/shell/covered";
 import { TabBar, TABS } from "@/components/shell/TabBar";
 import { UnderTabBar } from "@/components/ui/ScrollBody";
-
-// A browser would go on painting a covered tab, and let the keyboard reach its controls.
-const COVERED = Platform.OS === "web" ? ({ contentVisibility: "hidden" } as ViewStyle) : undefined;
 
 export default function TabScreens(): ReactElement {
   return (

@@ -4,6 +4,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { type InterruptedForm, recoverForm } from "@/store/interruptedForm";
 import { dismissOverlays } from "@/store/overlays";
 import { AfterHistory } from "./AfterHistory";
+import { COVERED, PRESENTATION } from "./covered";
 
 const FORM_ROUTE = /\/(new|edit)$/;
 
@@ -25,8 +26,10 @@ export function Screens(): ReactElement {
         screenLayout={({ route, children }) =>
           route.name === "(tabs)" ? children : <AfterHistory>{children}</AfterHistory>
         }
-        screenOptions={({ route }) => ({
+        screenOptions={({ route, navigation }) => ({
           headerShown: false,
+ presentation: PRESENTATION,
+ contentStyle: navigation.isFocused() ? undefined : COVERED,
           // Forms rise like a modal without being one, so that sheets and toasts can cover them.
           animation: FORM_ROUTE.test(route.name) ? "slide_from_bottom" : "default",
         })}
