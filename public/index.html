@@ -22,6 +22,9 @@
         display: flex;
         flex: 1;
       }
+      button:enabled:active {
+        opacity: 0.65;
+      }
     </style>
     <script>
       // The chosen theme, before any record is read, so that the page never flashes the other one.

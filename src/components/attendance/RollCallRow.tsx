@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { CallButton } from "@/components/staff/CallButton";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
+import { View } from "@/components/ui/primitives";
 import { Segmented } from "@/components/ui/Segmented";
 import { HStack, VStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";

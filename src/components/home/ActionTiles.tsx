@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { type Glyph, Icon } from "@/components/ui/Icon";
 import { PrimaryFill } from "@/components/ui/PrimaryFill";
+import { View } from "@/components/ui/primitives";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useCramped } from "@/hooks/useCramped";

@@ -1,12 +1,13 @@
 import { type Href, router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ChipGroup, type Option } from "@/components/ui/ChipGroup";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { Fab } from "@/components/ui/Fab";
 import type { Glyph } from "@/components/ui/Icon";
 import { List } from "@/components/ui/List";
+import { View } from "@/components/ui/primitives";
 import { useTranslation } from "@/hooks/useTranslation";
 import { space } from "@/theme";
 import type { Segment } from "./looks";

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import type { Control } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { FormInput } from "@/components/ui/FormInput";
 import { IconButton } from "@/components/ui/IconButton";
+import { View } from "@/components/ui/primitives";
 import { HStack, VStack } from "@/components/ui/Stack";
 import { useCramped } from "@/hooks/useCramped";
 import { useTranslation } from "@/hooks/useTranslation";

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { DateField } from "@/components/ui/DateField";
 import { PeriodStepper } from "@/components/ui/PeriodStepper";
+import { View } from "@/components/ui/primitives";
 import { Segmented } from "@/components/ui/Segmented";
 import { HStack, VStack } from "@/components/ui/Stack";
 import { useToday } from "@/hooks/useClock";

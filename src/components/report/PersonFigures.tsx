@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { STATUS_LOOK } from "@/components/attendance/statusLook";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
+import { View } from "@/components/ui/primitives";
 import { RowContent } from "@/components/ui/RowContent";
 import { HStack } from "@/components/ui/Stack";
 import { type Ink, Text } from "@/components/ui/Text";

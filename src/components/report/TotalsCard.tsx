@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { StatusRing } from "@/components/attendance/StatusRing";
 import { Card } from "@/components/ui/Card";
+import { View } from "@/components/ui/primitives";
 import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useFormat } from "@/hooks/useSettings";

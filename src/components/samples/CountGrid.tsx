@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { View } from "@/components/ui/primitives";
 import { Text } from "@/components/ui/Text";
 import { useCramped } from "@/hooks/useCramped";
 import { useFormat } from "@/hooks/useSettings";

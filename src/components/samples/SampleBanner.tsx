@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { Button } from "@/components/ui/Button";
+import { View } from "@/components/ui/primitives";
 import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useRecords } from "@/hooks/useRecords";

@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { ChipStrip } from "@/components/ui/ChipGroup";
 import { IconButton } from "@/components/ui/IconButton";
+import { View } from "@/components/ui/primitives";
 import { HStack } from "@/components/ui/Stack";
 import { goToTab } from "@/hooks/navigation";
 import { useNow, useToday } from "@/hooks/useClock";

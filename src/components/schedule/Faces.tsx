@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Avatar } from "@/components/ui/Avatar";
+import { View } from "@/components/ui/primitives";
 import { Text } from "@/components/ui/Text";
 import { useNarrow } from "@/hooks/useCramped";
 import { themedStyles } from "@/hooks/useTheme";

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { COUNT_ORDER } from "@/components/attendance/Counts";
 import { StatusPill } from "@/components/attendance/StatusPill";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Pill } from "@/components/ui/Pill";
+import { View } from "@/components/ui/primitives";
 import { RowContent } from "@/components/ui/RowContent";
 import { HStack } from "@/components/ui/Stack";
 import { usePhase } from "@/hooks/useClock";

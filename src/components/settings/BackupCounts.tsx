@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
+import { View } from "@/components/ui/primitives";
 import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useFormat } from "@/hooks/useSettings";

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { useStore } from "zustand";
+import { View } from "@/components/ui/primitives";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { useTranslation } from "@/hooks/useTranslation";
 import { recordsStore } from "@/store/records";

@@ -1,8 +1,9 @@
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useColorScheme, View } from "react-native";
+import { StyleSheet, useColorScheme } from "react-native";
 import { useStore } from "zustand";
+import { View } from "@/components/ui/primitives";
 import { matchSystemChrome } from "@/device/appearance";
 import { useSettings } from "@/hooks/useSettings";
 import { ThemeContext } from "@/hooks/useTheme";

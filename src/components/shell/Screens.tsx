@@ -28,8 +28,8 @@ export function Screens(): ReactElement {
         }
         screenOptions={({ route, navigation }) => ({
           headerShown: false,
- presentation: PRESENTATION,
- contentStyle: navigation.isFocused() ? undefined : COVERED,
+          presentation: PRESENTATION,
+          contentStyle: navigation.isFocused() ? undefined : COVERED,
           // Forms rise like a modal without being one, so that sheets and toasts can cover them.
           animation: FORM_ROUTE.test(route.name) ? "slide_from_bottom" : "default",
         })}

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { type Glyph, Icon } from "@/components/ui/Icon";
+import { View } from "@/components/ui/primitives";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/useTheme";

@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Appear } from "@/components/ui/Motion";
+import { View } from "@/components/ui/primitives";
 import { Text } from "@/components/ui/Text";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { useTranslation } from "@/hooks/useTranslation";

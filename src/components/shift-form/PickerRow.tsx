@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { FitPills } from "@/components/schedule/FitPills";
 import { Avatar } from "@/components/ui/Avatar";
 import { Icon } from "@/components/ui/Icon";
+import { View } from "@/components/ui/primitives";
 import { RowContent } from "@/components/ui/RowContent";
 import { Touchable } from "@/components/ui/Touchable";
 import { useNamer } from "@/hooks/useNamer";

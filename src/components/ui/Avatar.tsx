@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
 import { usePhoto } from "@/hooks/usePhoto";
 import { themedStyles } from "@/hooks/useTheme";
 import { initialsOf } from "@/lib/text/initials";
 import { corner } from "@/theme";
+import { Photo, View } from "./primitives";
 import { Text } from "./Text";
 
 interface Props {
@@ -22,14 +23,7 @@ export function Avatar({ person, size = 44, style }: Props): ReactElement {
       <Text variant={variant} ink="accent" fixed>
         {initialsOf(person.name, size < 32 ? 1 : 2)}
       </Text>
-      {uri && (
-        <Image
-          testID="photo"
-          source={{ uri }}
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri && <Photo uri={uri} />}
     </View>
   );
 }

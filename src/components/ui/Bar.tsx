@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { corner, type Tone } from "@/theme";
 import { Stretch } from "./Motion";
+import { View } from "./primitives";
 
 export interface Slice {
   /** A share of the whole, from 0 to 1. */

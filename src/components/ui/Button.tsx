@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useBusy } from "@/hooks/useBusy";
 import { themedStyles } from "@/hooks/useTheme";
 import { corner, measure, space } from "@/theme";
 import { type Glyph, Icon } from "./Icon";
 import { PrimaryFill } from "./PrimaryFill";
+import { View } from "./primitives";
 import { type Ink, Text } from "./Text";
 import { Touchable } from "./Touchable";
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
 import { themedStyles } from "@/hooks/useTheme";
 import { corner, space } from "@/theme";
+import { View } from "./primitives";
 import { Touchable } from "./Touchable";
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { themedStyles } from "@/hooks/useTheme";
 import { corner, measure, space } from "@/theme";
+import { View } from "./primitives";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { space } from "@/theme";
 import { Chip } from "./Chip";
+import { View } from "./primitives";
 
 export interface Option<T> {
   readonly value: T;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useSettings";
 import { themedStyles } from "@/hooks/useTheme";
 import type { Day } from "@/lib/time/days";
 import { corner, measure } from "@/theme";
+import { View } from "./primitives";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 

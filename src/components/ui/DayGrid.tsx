@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useFormat } from "@/hooks/useSettings";
 import { themedStyles } from "@/hooks/useTheme";
 import type { Day } from "@/lib/time/days";
 import { DayCell, type DayMark } from "./DayCell";
+import { View } from "./primitives";
 import { Text } from "./Text";
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import type { Tone } from "@/theme";
+import { View } from "./primitives";
 
 export function Dot({
   tone,

@@ -1,7 +1,8 @@
 import glyphs from "@react-native-vector-icons/feather/glyphmaps/Feather.json";
 import type { ReactElement } from "react";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet } from "react-native";
 import { ICON_FONT } from "@/theme";
+import { PlainText } from "./primitives";
 import { type Ink, useInks } from "./Text";
 
 export type Glyph = keyof typeof glyphs;
@@ -18,13 +19,13 @@ interface Props {
  */
 export function Icon({ name, size = 18, ink = "second" }: Props): ReactElement {
   return (
-    <Text
+    <PlainText
       aria-hidden
       allowFontScaling={false}
       style={[styles.icon, useInks()[ink], { fontSize: size }]}
     >
       {String.fromCodePoint(glyphs[name])}
-    </Text>
+    </PlainText>
   );
 }
 

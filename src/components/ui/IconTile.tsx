@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import type { Tone } from "@/theme";
 import { type Glyph, Icon } from "./Icon";
+import { View } from "./primitives";
 
 interface Props {
   readonly icon: Glyph;

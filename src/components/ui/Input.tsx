@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
-import { TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
+import { TextInput, type TextInputProps, type ViewStyle } from "react-native";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { corner, measure, space, type Theme } from "@/theme";
 import { type Glyph, Icon } from "./Icon";
+import { View } from "./primitives";
 import { fontStyle } from "./Text";
 
 export interface InputProps extends TextInputProps {

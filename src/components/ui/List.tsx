@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, type RefObject, useLayoutEffect, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { space } from "@/theme";
 import { listDismissMode } from "./Keyboard";
+import { View } from "./primitives";
 import { useBottomRoom } from "./ScrollBody";
 
 interface Props<T> extends Pick<

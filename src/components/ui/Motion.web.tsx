@@ -1,9 +1,10 @@
 // CSS does this in a browser, which saves loading Reanimated at start-up.
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { motionMs } from "@/theme";
 import type { AppearProps } from "./Motion";
+import { View, type ViewProps } from "./primitives";
 
 const entrance = (offset: number): ViewStyle =>
   ({

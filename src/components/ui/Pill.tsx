@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import { corner, space, type Tone } from "@/theme";
 import { Dot } from "./Dot";
 import { type Glyph, Icon } from "./Icon";
+import { View } from "./primitives";
 import { Text } from "./Text";
 
 interface Props {

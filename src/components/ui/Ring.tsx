@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import type { Slice } from "./Bar";
+import { View } from "./primitives";
 import { RingArcs } from "./RingArcs";
 
 interface Props {

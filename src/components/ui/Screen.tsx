@@ -1,6 +1,5 @@
 import type { Href } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/hooks/navigation";
 import { themedStyles } from "@/hooks/useTheme";
@@ -8,6 +7,7 @@ import { useTranslation } from "@/hooks/useTranslation";
 import { measure, space } from "@/theme";
 import { IconButton } from "./IconButton";
 import { WithFooter } from "./Keyboard";
+import { View } from "./primitives";
 import { SampleTag } from "./SampleTag";
 import { HStack, VStack } from "./Stack";
 import { Text } from "./Text";

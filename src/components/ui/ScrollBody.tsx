@@ -1,8 +1,9 @@
 import { createContext, type ReactElement, type ReactNode, use } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { measure, space } from "@/theme";
 import { TypingScrollView } from "./Keyboard";
+import { View } from "./primitives";
 
 export const UnderTabBar = createContext(false);
 

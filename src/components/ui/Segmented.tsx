@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { corner, measure, space, type Tone } from "@/theme";
 import type { Option } from "./ChipGroup";
+import { View } from "./primitives";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 

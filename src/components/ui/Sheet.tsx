@@ -1,11 +1,12 @@
 import { createContext, type ReactElement, type ReactNode, use } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/hooks/useTheme";
 import { useTranslation } from "@/hooks/useTranslation";
 import { corner, space } from "@/theme";
 import { IconButton } from "./IconButton";
 import { Appear } from "./Motion";
+import { View } from "./primitives";
 import { HStack, VStack } from "./Stack";
 import { Text } from "./Text";
 

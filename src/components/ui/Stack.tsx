@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
 import { space } from "@/theme";
+import { View, type ViewProps } from "./primitives";
 
 interface Props extends ViewProps {
   readonly gap?: keyof typeof space | "none";

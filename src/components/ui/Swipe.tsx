@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { measure } from "@/theme";
-import { VStack } from "./Stack";
 
 export interface SwipeProps {
   /** 1 for a swipe to the left, which brings what comes next. */
@@ -19,9 +19,11 @@ export function Swipe({ onStep, children }: SwipeProps): ReactElement {
     });
   return (
     <GestureDetector gesture={pan}>
-      <VStack grow collapsable={false}>
+      <View style={styles.fill} collapsable={false}>
         {children}
-      </VStack>
+      </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { themedStyles } from "@/hooks/useTheme";
 import { corner, measure } from "@/theme";
+import { View } from "./primitives";
 import { RowContent, type RowContentProps } from "./RowContent";
 import { Touchable } from "./Touchable";
 

@@ -1,17 +1,13 @@
 import type { ReactElement } from "react";
-import {
-  Text as NativeText,
-  Platform,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from "react-native";
+import { Platform, type TextStyle } from "react-native";
 import { browserTextScale } from "@/device/appearance";
 import { themedStyles } from "@/hooks/useTheme";
 import { fontName, type TextVariant, textVariants, type Theme, type Tone } from "@/theme";
+import { PlainText, type PlainTextProps } from "./primitives";
 
 export type Ink = Tone | (typeof PLAIN_INKS)[number];
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends PlainTextProps {
   readonly variant?: TextVariant;
   readonly ink?: Ink;
   readonly center?: boolean;
@@ -70,7 +66,7 @@ export function Text({
   const styles = useStyles();
   const inks = useInks();
   return (
-    <NativeText
+    <PlainText
       maxFontSizeMultiplier={fixed ? FIXED_SCALE : MOST_SCALE}
       style={[
         styles[fixed ? `${variant}Fixed` : variant],

@@ -1,18 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { buzz, type Haptic } from "@/device/haptics";
+import { TapTarget, type TapTargetProps } from "./primitives";
 
-export interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
-  readonly onPress: () => void;
+export interface TouchableProps extends TapTargetProps {
   readonly haptic?: Haptic;
-  readonly style?: StyleProp<ViewStyle>;
-  readonly children?: ReactNode;
 }
 
 /** Everything that can be tapped: it dims when pressed, and the phone answers with a tick. */
@@ -25,17 +17,17 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactElement {
   return (
-    <Pressable
+    <TapTarget
       role={role}
       disabled={disabled}
       onPress={() => {
         buzz(haptic);
         onPress();
       }}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={[style, disabled && styles.disabled]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import type { LiveEntries, Meaning } from "@/components/operations/liveEntries";
 import { RESULT_TONES } from "@/components/operations/looks";
 import { QuantityField, QuantityProblem } from "@/components/operations/QuantityField";
 import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
+import { View } from "@/components/ui/primitives";
 import { RowContent } from "@/components/ui/RowContent";
 import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
