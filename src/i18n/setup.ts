@@ -1,5 +1,6 @@
 import { createInstance, type TFunction } from "i18next";
 import { initReactI18next } from "react-i18next";
+import { once } from "@/lib/once";
 import type { Language } from "@/lib/records/model";
 import { en } from "./catalogues/en";
 import { CATALOGUE_LOADERS } from "./languages";
@@ -14,6 +15,14 @@ void i18n.use(initReactI18next).init({
   // React shows text as text, and the PDF escapes where it builds its HTML.
   interpolation: { escapeValue: false },
 });
+
+/** i18next works a text out afresh at every call, and a list asks for the same few in each row. */
+export function remembering(t: TFunction): TFunction {
+  const translate = t as unknown as (key: string, values?: object) => string;
+  const plain = once((key: string) => translate(key));
+  return ((key: string, values?: object) =>
+    values ? translate(key, values) : plain(key)) as unknown as TFunction;
+}
 
 /** Loads a language without switching the app to it. */
 export async function loadTranslator(language: Language): Promise<TFunction> {

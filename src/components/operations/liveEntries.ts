@@ -15,6 +15,8 @@ export interface Meaning {
 
 interface Entry {
   readonly text: string;
+  /** What the text means, unless it is refused or could not be saved. */
+  readonly quantity?: number | null;
   readonly problem?: string;
   /** Filled in when the entry's first key has its turn, after any writes still waiting. */
   readonly before: { quantity?: number | null };
@@ -67,7 +69,7 @@ export function createLiveEntries({ stored, save }: EntryRules): LiveEntries {
       const previous = get(itemId);
       const before = previous && continues(previous, typed) ? previous.before : {};
       const text = meaning.text ?? typed;
-      set(itemId, { text, problem: meaning.problem, before });
+      set(itemId, { ...meaning, text, before });
       const { saved } = await commit(records => {
         if (before.quantity === undefined) before.quantity = stored(records, itemId);
         return save(

@@ -8,6 +8,7 @@ import { matchSystemChrome } from "@/device/appearance";
 import { useSettings } from "@/hooks/useSettings";
 import { ThemeContext } from "@/hooks/useTheme";
 import { TranslationContext } from "@/hooks/useTranslation";
+import { remembering } from "@/i18n/setup";
 import { settingsStore } from "@/store/settings";
 import { measure, palettes, type Scheme } from "@/theme";
 import { OverlayHost } from "./OverlayHost";
@@ -21,7 +22,8 @@ export function Frame({ children }: { readonly children: ReactNode }): ReactElem
   const system: Scheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = choice === "system" ? system : choice;
   const theme = useMemo(() => ({ ...palettes[scheme], scheme, typeface }), [scheme, typeface]);
-  const translation = useTranslation();
+  const { t } = useTranslation();
+  const translation = useMemo(() => ({ t: remembering(t) }), [t]);
   const { canvas } = theme;
   useEffect(() => matchSystemChrome({ choice, canvas, language }), [choice, canvas, language]);
   return (

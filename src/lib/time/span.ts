@@ -1,4 +1,3 @@
-import { parseISO } from "date-fns/parseISO";
 import { type ClockTime, MINUTES_A_DAY, minutesOf } from "./clockTime";
 import { type Day, dayNumber, dayOf, numberedDay, plusDays } from "./days";
 
@@ -68,8 +67,8 @@ export function instantsOf(times: ShiftTimes): Span {
   let span = instants.get(times);
   if (!span) {
     const endDay = isOvernight(times) ? plusDays(times.date, 1) : times.date;
-    const from = parseISO(`${times.date}T${times.start}`).getTime() / 60_000;
-    const to = parseISO(`${endDay}T${times.end}`).getTime() / 60_000;
+    const from = Date.parse(`${times.date}T${times.start}`) / 60_000;
+    const to = Date.parse(`${endDay}T${times.end}`) / 60_000;
     instants.set(times, (span = { from, to: Math.max(from, to) }));
   }
   return span;

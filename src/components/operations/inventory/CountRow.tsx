@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
 import type { LiveEntries, Meaning } from "@/components/operations/liveEntries";
 import { RESULT_TONES } from "@/components/operations/looks";
 import { QuantityField, QuantityProblem } from "@/components/operations/QuantityField";
@@ -31,11 +32,14 @@ export function CountRow({ itemId, entries, closed }: Props): ReactElement | nul
   const format = useFormat();
   const cramped = useCramped();
   const item = useRecords(records => records.checkItems.get(itemId));
+  const typed = useStore(entries.store, all => all[itemId]?.quantity);
   if (!item) return null;
   const { sku, actualQty } = item;
-  const result = resultOf(item);
+  // The badge speaks of what is in the field, so it does not wait for the write.
+  const shown = typed === undefined || closed ? item : { ...item, actualQty: typed };
+  const result = resultOf(shown);
   const name = t(`inventory.results.${result}`);
-  const difference = differenceOf(item);
+  const difference = differenceOf(shown);
   const badge = difference
     ? t("inventory.resultBy", { result: name, difference: format.signed(difference) })
     : name;
