@@ -67,3 +67,26 @@ test("a large picture is stored 800 wide and is there after a restart", async ({
       .evaluate(image => [image.naturalWidth, image.naturalHeight]);
   await expect.poll(size).toEqual([800, 400]);
 });
+
+test("a covered list keeps its place, and draws no more rows than before", async ({
+  app,
+  page,
+}) => {
+  const staff = Array.from({ length: 200 }, (_, number) => aPerson(`Person ${number}`));
+  await app.launch({ url: "/staff", data: { staff } });
+  const rows = page.getByTestId("staff-row");
+  await rows.first().hover();
+  await page.mouse.wheel(0, 4000);
+  await app.tap(/Person 52\b/);
+  await expect(page.getByRole("heading", { name: "Coming shifts" })).toBeVisible();
+  await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
+  expect(await rows.count()).toBeLessThan(40);
+  await app.tap("Back");
+  await expect(app.control(/Person 52\b/)).toBeInViewport();
+});
+
+test("the space bar chooses a filter", async ({ app }) => {
+  await app.launch({ url: "/staff", data: { staff: [aPerson("Mai")] } });
+  await app.control("Packing").press("Space");
+  await expect(app.control("Packing")).toBeChecked();
+});

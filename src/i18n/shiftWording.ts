@@ -15,12 +15,16 @@ export interface ShiftWording {
   refusal(refusal: PlacementRefusal): string;
 }
 
+export function shiftTitle(t: TFunction, shift: Pick<Shift, "label">): string {
+  return shift.label || t("shift.unnamed");
+}
+
 export function shiftWording(
   t: TFunction,
   format: Format,
   nameOf: (person: Staff) => string
 ): ShiftWording {
-  const title = (shift: Shift): string => shift.label || t("shift.unnamed");
+  const title = (shift: Shift): string => shiftTitle(t, shift);
   const full = (shift: Shift): string =>
     t("shift.named", {
       label: title(shift),

@@ -1,5 +1,8 @@
+import type { Change } from "@/lib/records/change";
+import type { Collection, RecordOf } from "@/lib/records/model";
+import type { Records } from "@/lib/records/records";
 import type { Day } from "@/lib/time/days";
-import { pause } from "@/lib/time/pause";
+import { eachInSlices, pause } from "@/lib/time/pause";
 
 // Android cannot read back a value over about 2 MB. At three bytes a character these stay under
 // 500 KB, and the gap between the two lets a full part's records grow without splitting it.
@@ -8,6 +11,10 @@ const SPLIT_OVER = 160_000;
 
 /** No record is shorter than this, so a longer list needs splitting without being measured. */
 const MOST_RECORDS = SPLIT_OVER / 80;
+
+// Parts between two pauses.
+const DRAFT_AT_ONCE = 4;
+const SEARCH_AT_ONCE = 12;
 
 export interface StoredRecord {
   readonly id?: string;
@@ -48,15 +55,26 @@ export async function draftParts(records: readonly StoredRecord[]): Promise<Draf
       length += text.length + 1;
     }
     drafts.push({ json: `[${texts.join(",")}]`, records: records.slice(first, next) });
-    if (drafts.length % 4 === 0) await pause();
+    if (drafts.length % DRAFT_AT_ONCE === 0) await pause();
   }
   return drafts;
 }
 
-export interface Edit {
+interface Edit {
   /** Stored records by id, each with its new value, or null to remove it. */
   readonly replace: ReadonlyMap<string, StoredRecord | null>;
   readonly append: readonly StoredRecord[];
+}
+
+export async function editOf(change: Change, records: Records, name: Collection): Promise<Edit> {
+  const replace = new Map<string, StoredRecord | null>();
+  const append: StoredRecord[] = [];
+  await eachInSlices(change.remove?.[name] ?? [], id => replace.set(id, null));
+  await eachInSlices<RecordOf[Collection]>(change.put?.[name] ?? [], record => {
+    if (records[name].get(record.id)) replace.set(record.id, record);
+    else append.push(record);
+  });
+  return { replace, append };
 }
 
 /** A record stays in its part and new ones go last, so only the parts it touched become drafts. */
@@ -76,15 +94,18 @@ export async function editParts(
       if (next !== null) kept.push(next ?? record);
     }
     if (unfound < before) edited.set(place, kept);
+    if ((parts.length - place) % SEARCH_AT_ONCE === 0) await pause();
   }
   const last = Math.max(parts.length - 1, 0);
   if (append.length > 0) {
     edited.set(last, (edited.get(last) ?? parts[last]?.records ?? []).concat(append));
   }
   const result: (Part | Draft)[] = [];
+  let drafted = 0;
   for (let place = 0; place <= last; place += 1) {
     const records = edited.get(place);
     result.push(...(records ? await draftParts(records) : parts.slice(place, place + 1)));
+    if (records && ++drafted % DRAFT_AT_ONCE === 0) await pause();
   }
   return result;
 }

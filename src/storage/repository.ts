@@ -16,7 +16,15 @@ import {
   UnreadableStorage,
   writeManifest,
 } from "./manifest";
-import { type Draft, draftParts, editParts, isDraft, type Part, type StoredRecord } from "./parts";
+import {
+  type Draft,
+  draftParts,
+  editOf,
+  editParts,
+  isDraft,
+  type Part,
+  type StoredRecord,
+} from "./parts";
 
 /** Called with the share of the work that is done, from 0 to 1. */
 export type OnProgress = (done: number) => void;
@@ -27,6 +35,8 @@ export interface Repository {
   open(preview?: Preview): Promise<Stored>;
   /** `records` is the data before the change. */
   save(change: Change, records: Records, onProgress?: OnProgress): Promise<void>;
+  /** What is stored now, without reading it again. */
+  stored(): Stored;
   saveSettings(settings: Settings): Promise<void>;
   replaceAll(data: Dataset, settings: Settings, onProgress?: OnProgress): Promise<void>;
 }
@@ -191,18 +201,13 @@ export function createRepository(store: KeyValueStore): Repository {
       const plan: Plan = { ...current };
       const dayOfShift = daysAfter(change, records);
       for (const name of COLLECTIONS.filter(collection => touches(change, collection))) {
-        const replace = new Map<string, StoredRecord | null>();
-        const append: StoredRecord[] = [];
-        for (const id of change.remove?.[name] ?? []) replace.set(id, null);
-        for (const record of change.put?.[name] ?? []) {
-          if (records[name].get(record.id)) replace.set(record.id, record);
-          else append.push(record);
-        }
-        const parts = await editParts(current[name], { replace, append });
+        const parts = await editParts(current[name], await editOf(change, records, name));
         plan[name] = withLastDays(name, parts, dayOfShift);
       }
       await commit(current, plan, onProgress);
     },
+
+    stored: () => storedIn(opened()),
 
     async saveSettings(settings) {
       const current = opened();

@@ -3,12 +3,12 @@ import { i18n } from "@/i18n/setup";
 import {
   applyChange,
   type Change,
-  changesNothing,
   GONE,
   invertChange,
   isRefusal,
   type Refusal,
   type RuleContext,
+  sizeOf,
   touches,
 } from "@/lib/records/change";
 import type { Records } from "@/lib/records/records";
@@ -16,6 +16,7 @@ import type { OnProgress } from "@/storage/repository";
 import { sweepPhotos } from "./photoSweep";
 import { inTurn, repository } from "./queue";
 import { recordsStore, type Undoable } from "./records";
+import { openTables } from "./tables";
 import { showError, showToast, withdrawUndoToast } from "./toast";
 
 export interface CommitOptions {
@@ -33,11 +34,18 @@ export type Outcome<R> =
   | { readonly saved: true; readonly refusal?: undefined }
   | { readonly saved: false; readonly refusal?: R };
 
-function publish(change: Change, undoLabel: CommitOptions["undoLabel"]): void {
+/** Past this many records, new tables are quicker than updating the indexes of the old ones. */
+const REBUILD_OVER = 5000;
+
+async function publish(change: Change, undoLabel: CommitOptions["undoLabel"]): Promise<void> {
   const { records } = recordsStore.getState();
   const label = typeof undoLabel === "function" ? undoLabel(change) : undoLabel;
   const undoable = label ? { label, inverse: invertChange(records, change) } : null;
-  recordsStore.setState({ records: applyChange(records, change), undoable });
+  const next =
+    sizeOf(change) > REBUILD_OVER
+      ? await openTables(repository.stored().data)
+      : applyChange(records, change);
+  recordsStore.setState({ records: next, undoable });
   if (undoable) showToast(undoable.label, { onUndo: () => void undo(undoable) });
   else withdrawUndoToast();
 }
@@ -57,7 +65,7 @@ export function commit<R extends Refusal = never>(
       if (change.refused === GONE.refused) showError(i18n.t("errors.gone"));
       return { saved: false, refusal: change };
     }
-    if (changesNothing(change)) return { saved: true };
+    if (sizeOf(change) === 0) return { saved: true };
     try {
       await writePhotos?.();
       await repository.save(change, records, done => {
@@ -69,7 +77,7 @@ export function commit<R extends Refusal = never>(
       if (writePhotos) await sweepPhotos();
       return { saved: false };
     }
-    publish(change, undoLabel);
+    await publish(change, undoLabel);
     if (touches(change, "staff") || touches(undoable?.inverse ?? {}, "staff"))
       void inTurn(sweepPhotos);
     return { saved: true };

@@ -11,24 +11,13 @@ import { sweepPhotos } from "./photoSweep";
 import { inTurn, repository } from "./queue";
 import { recordsStore } from "./records";
 import { applySettings, firstRunSettings, loadLanguage, settingsStore } from "./settings";
+import { openTables } from "./tables";
 import { withdrawUndoToast } from "./toast";
 
-/** Long enough for Home to be drawn first. */
-const AFTER_HOME_MS = 1500;
-
-/** Leaves most of each frame to the screen. */
-const PREPARE_EVERY_MS = 50;
-
-function prepareTables(): void {
-  const { records } = recordsStore.getState();
-  if (Object.values(records).some(table => table.prepare()))
-    setTimeout(prepareTables, PREPARE_EVERY_MS);
-}
-
 async function show(data: Dataset, settings: Settings): Promise<void> {
+  const records = await openTables(data);
   await applySettings(settings);
-  recordsStore.setState({ status: "ready", records: createRecords(data), undoable: null });
-  setTimeout(prepareTables, AFTER_HOME_MS);
+  recordsStore.setState({ status: "ready", records, undoable: null });
 }
 
 async function showRecent({ data, settings }: Stored): Promise<void> {

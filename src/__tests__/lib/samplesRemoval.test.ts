@@ -4,7 +4,7 @@ import { saveAnnouncement } from "@/lib/operations/announcements";
 import { closeCheck, recordCount, saveCheck } from "@/lib/operations/checks";
 import { recordPacked, savePackingOrder } from "@/lib/operations/packingOrders";
 import { completeReceipt, reopenReceipt, saveReceipt } from "@/lib/operations/receipts";
-import { changesNothing, isRefusal } from "@/lib/records/change";
+import { isRefusal, sizeOf } from "@/lib/records/change";
 import { ATTENDANCE, perCollection } from "@/lib/records/model";
 import { hasSamples, removeSamples, replaceSamples } from "@/lib/samples/changes";
 import { generateSamples } from "@/lib/samples/generate";
@@ -138,7 +138,7 @@ test("generating, any edits and copies of samples, and removing leave just the r
         anyShift: nth(all.shifts),
       });
       const outcome = warehouse.run(rule, given);
-      if (!isRefusal(outcome) && !changesNothing(outcome)) changed.add(kind);
+      if (!isRefusal(outcome) && sizeOf(outcome) > 0) changed.add(kind);
     }
     warehouse.run(removeSamples);
     expect(warehouse.data()).toEqual(real);

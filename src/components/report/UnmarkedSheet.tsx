@@ -6,6 +6,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Sheet } from "@/components/ui/Sheet";
 import { useFormat } from "@/hooks/useSettings";
 import { useTranslation } from "@/hooks/useTranslation";
+import { shiftTitle } from "@/i18n/shiftWording";
 import type { Shift } from "@/lib/records/model";
 import type { CountedShift } from "@/lib/report/report";
 import { present } from "@/store/overlays";
@@ -24,7 +25,7 @@ function UnmarkedSheet({ shifts, onChoose }: Props): ReactElement {
   const row = ({ shift, Unmarked: count }: CountedShift): ReactElement => (
     <ActionRow
       key={shift.id}
-      title={shift.label || t("shift.unnamed")}
+      title={shiftTitle(t, shift)}
       detail={`${format.day(shift.date, "short")} · ${format.times(shift)}`}
       status={<Pill tone="caution" label={t("report.unmarkedPeople", { count })} />}
       onPress={() => onChoose(shift)}

@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import type { DayMark } from "@/components/ui/DayCell";
 import { DayGrid } from "@/components/ui/DayGrid";
 import { Dot } from "@/components/ui/Dot";
 import { PeriodStepper } from "@/components/ui/PeriodStepper";
 import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
+import { WeekCard } from "@/components/ui/WeekCard";
 import { useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
@@ -15,7 +15,6 @@ import { useTranslation } from "@/hooks/useTranslation";
 import { once } from "@/lib/once";
 import { shiftsIn } from "@/lib/schedule/shifts";
 import { calendarWeeks, type Day, daysIn, isWithin, monthOf, weekOf } from "@/lib/time/days";
-import { space } from "@/theme";
 
 interface Props {
   readonly period: "week" | "month";
@@ -79,7 +78,7 @@ export function CalendarCard({
   }
 
   return (
-    <Card compact style={styles.card}>
+    <WeekCard>
       <PeriodStepper
         title={
           isMonth ? format.day(date, "month") : format.range(range, thisYear ? "dayMonth" : "date")
@@ -100,8 +99,8 @@ export function CalendarCard({
         markOf={markOf}
         onChoose={onChoose}
       />
-    </Card>
+    </WeekCard>
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: space.sm }, mark: { height: 16 } });
+const styles = StyleSheet.create({ mark: { height: 16 } });

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { STATUS_LOOK } from "@/components/attendance/statusLook";
 import { Avatar } from "@/components/ui/Avatar";
-import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { SampleTag } from "@/components/ui/SampleTag";
 import { HStack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { sevenAcross, WeekCard } from "@/components/ui/WeekCard";
 import { useNow } from "@/hooks/useClock";
 import { useNamer } from "@/hooks/useNamer";
 import { useFormat } from "@/hooks/useSettings";
@@ -98,7 +98,7 @@ export function PersonWeek({ person, week, duties }: Props): ReactElement {
     )
   );
   return (
-    <Card compact testID="person-week" style={styles.card}>
+    <WeekCard testID="person-week">
       <HStack style={styles.heading}>
         <Avatar person={person} size={28} />
         <HStack grow wrap gap="xs">
@@ -109,7 +109,7 @@ export function PersonWeek({ person, week, duties }: Props): ReactElement {
           {t("common.hours", { hours: weekHours(duties, week.from) })}
         </Text>
       </HStack>
-      <HStack gap="hair">
+      <HStack gap="none" style={sevenAcross}>
         {daysIn(week).map((day, column) => (
           <Cell
             key={column}
@@ -128,19 +128,21 @@ export function PersonWeek({ person, week, duties }: Props): ReactElement {
           </Text>
         </HStack>
       ))}
-    </Card>
+    </WeekCard>
   );
 }
 
 const useStyles = themedStyles(theme => ({
-  card: { padding: space.sm },
   heading: { paddingHorizontal: space.xs },
   cell: {
     flex: 1,
     minHeight: measure.target,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: corner.sm,
+    borderRadius: corner.md,
+    // In place of a gap, so that all of each seventh can be tapped.
+    borderWidth: 1,
+    borderColor: theme.card,
   },
-  off: { borderWidth: 1, borderStyle: "dashed", borderColor: theme.track },
+  off: { borderStyle: "dashed", borderColor: theme.track },
 }));

@@ -14,6 +14,7 @@ import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
 import { themedStyles } from "@/hooks/useTheme";
 import { useTranslation } from "@/hooks/useTranslation";
+import { shiftTitle } from "@/i18n/shiftWording";
 import { shownStatus, tally } from "@/lib/attendance/tally";
 import type { Shift } from "@/lib/records/model";
 import { isNight, minutesWorked } from "@/lib/time/span";
@@ -66,7 +67,7 @@ export const ShiftBlock = memo(function ShiftBlock({
     >
       <RowContent
         leading={<ShiftTile shift={shift} />}
-        title={shift.label || t("shift.unnamed")}
+        title={shiftTitle(t, shift)}
         detail={`${format.times(shift)} · ${t("common.hours", { hours: minutesWorked(shift) / 60 })}`}
         sample={shift.isSample}
         status={!isEmpty && <Faces people={crew.flatMap(one => staff.get(one.staffId) ?? [])} />}

@@ -3,6 +3,7 @@ import { sharePersonWeek } from "@/components/sharing/shareSchedule";
 import { askYes } from "@/components/ui/ask";
 import { type MenuItem, showMenu } from "@/components/ui/menu";
 import { i18n } from "@/i18n/setup";
+import { shiftTitle } from "@/i18n/shiftWording";
 import type { Assignment, Staff } from "@/lib/records/model";
 import { isMarked, takeOffShift } from "@/lib/schedule/assignments";
 import type { Duty } from "@/lib/schedule/shifts";
@@ -33,7 +34,7 @@ export function openCell(person: Staff, day: Day, duties: readonly Duty[]): Prom
   const { t } = i18n;
   const { format } = settingsStore.getState();
   const items = duties.flatMap(({ assignment, shift }): (MenuItem | false)[] => {
-    const detail = `${shift.label || t("shift.unnamed")} · ${format.times(shift)}`;
+    const detail = `${shiftTitle(t, shift)} · ${format.times(shift)}`;
     return [
       {
         icon: "clipboard",

@@ -2,12 +2,12 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { STATUS_LOOK } from "@/components/attendance/statusLook";
 import { StatusPill } from "@/components/attendance/StatusPill";
-import { Card } from "@/components/ui/Card";
 import type { DayMark } from "@/components/ui/DayCell";
 import { Icon } from "@/components/ui/Icon";
 import { MonthCalendar } from "@/components/ui/MonthCalendar";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { HStack } from "@/components/ui/Stack";
+import { WeekCard } from "@/components/ui/WeekCard";
 import { useNow } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useSettings";
 import { useTranslation } from "@/hooks/useTranslation";
@@ -54,7 +54,7 @@ export function AttendanceCalendar({ duties, counts, month, onMonth }: Props): R
   return (
     <>
       <SectionLabel>{t("person.attendance")}</SectionLabel>
-      <Card compact>
+      <WeekCard>
         <MonthCalendar
           month={month}
           onMonth={onMonth}
@@ -72,7 +72,7 @@ export function AttendanceCalendar({ duties, counts, month, onMonth }: Props): R
           .map(duty => (
             <DutyRow key={duty.assignment.id} {...duty} />
           ))}
-      </Card>
+      </WeekCard>
     </>
   );
 }

@@ -5,6 +5,7 @@ import type { Day } from "@/lib/time/days";
 import { DayCell, type DayMark } from "./DayCell";
 import { View } from "./primitives";
 import { Text } from "./Text";
+import { sevenAcross } from "./WeekCard";
 
 interface Props {
   /** Monday-first rows: one for a date strip, or `calendarWeeks` for a month. */
@@ -21,7 +22,11 @@ export function DayGrid({ weeks, month, chosen, markOf, onChoose }: Props): Reac
   const format = useFormat();
   // Keyed by position, so that stepping to another week reuses the cells.
   return (
-    <View role="radiogroup" aria-label={format.day(month ?? weeks[0]?.[0] ?? "", "month")}>
+    <View
+      role="radiogroup"
+      aria-label={format.day(month ?? weeks[0]?.[0] ?? "", "month")}
+      style={sevenAcross}
+    >
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((day, column) => (
           <Text

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useCramped } from "@/hooks/useCramped";
 import { useTranslation } from "@/hooks/useTranslation";
 import { IconButton } from "./IconButton";
 import { Input } from "./Input";
@@ -11,10 +12,11 @@ interface Props {
 
 export function SearchBox({ label, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const cramped = useCramped();
   return (
     <Input
       label={label}
-      placeholder={label}
+      placeholder={cramped ? t("common.search") : label}
       icon="search"
       value={value}
       onChangeText={onChange}

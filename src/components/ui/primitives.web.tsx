@@ -43,10 +43,7 @@ export function TapTarget({ style, onPress, ...props }: TapTargetProps): ReactEl
 }
 
 export function Photo({ uri }: { readonly uri: string }): ReactElement {
-  return createElement("div", {
-    testID: "photo",
-    style: [styles.photo, { backgroundImage: `url("${uri}")` }],
-  });
+  return createElement("img", { testID: "photo", src: uri, alt: "", style: styles.photo });
 }
 
 const RESET = { margin: 0, padding: 0, border: "0 solid", position: "relative" } as const;
@@ -79,7 +76,7 @@ const CSS = {
   lines: { display: "-webkit-box", WebkitBoxOrient: "vertical", overflow: "clip" },
   selectable: { userSelect: "text" },
   target: { cursor: "pointer", touchAction: "manipulation" },
-  photo: { position: "absolute", inset: 0, backgroundSize: "cover", backgroundPosition: "center" },
+  photo: { position: "absolute", width: "100%", height: "100%", objectFit: "cover" },
 } satisfies Record<string, CSSProperties>;
 
 const styles = StyleSheet.create(CSS as Record<keyof typeof CSS, object>);

@@ -35,8 +35,12 @@ export function touches(change: Change, collection: Collection): boolean {
   return Boolean(change.put?.[collection]?.length || change.remove?.[collection]?.length);
 }
 
-export function changesNothing(change: Change): boolean {
-  return !COLLECTIONS.some(collection => touches(change, collection));
+/** How many records it puts or removes. */
+export function sizeOf({ put, remove }: Change): number {
+  return COLLECTIONS.reduce(
+    (sum, name) => sum + (put?.[name]?.length ?? 0) + (remove?.[name]?.length ?? 0),
+    0
+  );
 }
 
 type AnyRecord = RecordOf[Collection];

@@ -56,10 +56,10 @@ export function removeSamples(records: Records): Change {
 export function replaceSamples(records: Records, samples: Dataset): Change {
   const earlier = removeSamples(records).remove;
   const remove = perCollection(name => {
-    const ids = earlier?.[name] ?? [];
     // The same seed gives the same ids, and a change names each id once.
-    const reused = new Set(ids.length > 0 ? idsOf(samples[name]) : []);
-    return ids.filter(id => !reused.has(id));
+    const stale = new Set(earlier?.[name]);
+    if (stale.size > 0) for (const { id } of samples[name]) stale.delete(id);
+    return [...stale];
   });
   return { put: samples, remove };
 }

@@ -1,6 +1,6 @@
 import type { Assignment, Dataset, Language } from "@/lib/records/model";
 import { dayOf, mondayOf, plusDays } from "@/lib/time/days";
-import { pause } from "@/lib/time/pause";
+import { pause, SLICE } from "@/lib/time/pause";
 import { wallMinute } from "@/lib/time/span";
 import { planMishaps } from "./absences";
 import { makeCrew } from "./crew";
@@ -24,9 +24,6 @@ export interface Samples {
   /** JPEGs by file name. */
   readonly photos: Map<string, Uint8Array>;
 }
-
-/** Work between two pauses, in records. It takes a few frames on a slow phone. */
-const SLICE = 2000;
 
 /** About how many assignments could be made in the time that each of these takes. */
 const COST = { person: 20, turn: 4, spell: 80, operation: 10 };

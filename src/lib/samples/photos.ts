@@ -14,9 +14,10 @@ export function withPortraits(crew: readonly Staff[]): {
     const portrait = index % 6 < 4 && portraits[photos.size];
     if (!portrait) return person;
     const photoFile = `${person.id}.jpg`;
+    const text = atob(portrait);
     photos.set(
       photoFile,
-      Uint8Array.from(atob(portrait), byte => byte.charCodeAt(0))
+      new Uint8Array(text.length).map((_, place) => text.charCodeAt(place))
     );
     return { ...person, photoFile };
   });

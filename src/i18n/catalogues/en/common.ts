@@ -19,6 +19,7 @@ export const common = {
     noDate: "No date",
     previousMonth: "Previous month",
     nextMonth: "Next month",
+    search: "Search",
     clearSearch: "Clear search",
     moreActions: "More actions",
     sample: "Sample",
