@@ -37,5 +37,5 @@ export function SampleBanner(): ReactElement | null {
 
 const useStyles = themedStyles(theme => ({
   banner: { borderRadius: corner.xl, overflow: "hidden", backgroundColor: theme.tones.accent.tint },
-  text: { flexBasis: 100, flexGrow: 1, paddingLeft: space.gutter, paddingVertical: space.xs },
+  text: { flexBasis: 100, flexGrow: 1, paddingLeft: space.md, paddingVertical: space.sm },
 }));
