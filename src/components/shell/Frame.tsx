@@ -1,14 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useColorScheme } from "react-native";
 import { useStore } from "zustand";
 import { View } from "@/components/ui/primitives";
 import { matchSystemChrome } from "@/device/appearance";
+import { SurroundingsContext, useLiveSurroundings } from "@/hooks/surroundings";
 import { useSettings } from "@/hooks/useSettings";
 import { ThemeContext } from "@/hooks/useTheme";
-import { TranslationContext } from "@/hooks/useTranslation";
-import { remembering } from "@/i18n/setup";
 import { settingsStore } from "@/store/settings";
 import { measure, palettes, type Scheme } from "@/theme";
 import { OverlayHost } from "./OverlayHost";
@@ -22,13 +20,12 @@ export function Frame({ children }: { readonly children: ReactNode }): ReactElem
   const system: Scheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = choice === "system" ? system : choice;
   const theme = useMemo(() => ({ ...palettes[scheme], scheme, typeface }), [scheme, typeface]);
-  const { t } = useTranslation();
-  const translation = useMemo(() => ({ t: remembering(t) }), [t]);
+  const surroundings = useLiveSurroundings();
   const { canvas } = theme;
   useEffect(() => matchSystemChrome({ choice, canvas, language }), [choice, canvas, language]);
   return (
     <ThemeContext value={theme}>
-      <TranslationContext value={translation}>
+      <SurroundingsContext value={surroundings}>
         <PhoneProviders>
           <View style={[styles.window, { backgroundColor: canvas }]}>
             <View role="main" style={styles.column}>
@@ -38,7 +35,7 @@ export function Frame({ children }: { readonly children: ReactNode }): ReactElem
           </View>
           <StatusBar style={scheme === "dark" ? "light" : "dark"} />
         </PhoneProviders>
-      </TranslationContext>
+      </SurroundingsContext>
     </ThemeContext>
   );
 }

@@ -10,7 +10,7 @@ import { HStack } from "@/components/ui/Stack";
 import { useStaffByName } from "@/hooks/useStaffByName";
 import { useTranslation } from "@/hooks/useTranslation";
 import { idsOf } from "@/lib/records/change";
-import type { Role } from "@/lib/records/model";
+import type { Role, Staff } from "@/lib/records/model";
 import { filterStaff } from "@/lib/staff/search";
 import { PickerRow } from "./PickerRow";
 import { type CrewTarget, useChosenPeople, useFits, useRoleCounts } from "./useCrewChoice";
@@ -38,10 +38,10 @@ export function CrewPicker({ target, initial, onChange, onDone }: Props): ReactE
 
   // "Select all" passes over anyone who would block the save, and takes real people over samples.
   const takesSamples = shown.every(person => person.isSample);
-  const addable = shown.filter(
-    person => person.isSample === takesSamples && !ids.includes(person.id) && !fitOf(person).clash
-  );
-  const clears = addable.length === 0 && shown.some(person => ids.includes(person.id));
+  const isAddable = (person: Staff): boolean =>
+    person.isSample === takesSamples && !ids.includes(person.id) && !fitOf(person).clash;
+  const canAdd = shown.some(isAddable);
+  const clears = !canAdd && shown.some(person => ids.includes(person.id));
 
   function choose(next: string[]): void {
     setIds(next);
@@ -69,10 +69,12 @@ export function CrewPicker({ target, initial, onChange, onDone }: Props): ReactE
             kind="secondary"
             grow
             label={t(clears ? "picker.selectNone" : "picker.selectAll")}
-            disabled={!clears && addable.length === 0}
+            disabled={!clears && !canAdd}
             onPress={() =>
               choose(
-                clears ? ids.filter(id => !idsOf(shown).includes(id)) : [...ids, ...idsOf(addable)]
+                clears
+                  ? ids.filter(id => !idsOf(shown).includes(id))
+                  : [...ids, ...idsOf(shown.filter(isAddable))]
               )
             }
           />

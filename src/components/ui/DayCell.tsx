@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from "react";
-import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useSettings";
 import { themedStyles } from "@/hooks/useTheme";
 import type { Day } from "@/lib/time/days";
@@ -17,15 +16,15 @@ export interface DayMark {
 interface Props {
   readonly day: Day;
   readonly chosen: boolean;
+  readonly isToday: boolean;
   readonly dim?: boolean;
   readonly mark?: DayMark;
   readonly onPress: (day: Day) => void;
 }
 
-export function DayCell({ day, chosen, dim, mark, onPress }: Props): ReactElement {
+export function DayCell({ day, chosen, isToday, dim, mark, onPress }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
-  const isToday = useToday() === day;
   const name = format.day(day, "long");
   return (
     <Touchable

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useSettings";
 import { themedStyles } from "@/hooks/useTheme";
 import type { Day } from "@/lib/time/days";
@@ -20,6 +21,7 @@ interface Props {
 export function DayGrid({ weeks, month, chosen, markOf, onChoose }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
+  const today = useToday();
   // Keyed by position, so that stepping to another week reuses the cells.
   return (
     <View
@@ -49,6 +51,7 @@ export function DayGrid({ weeks, month, chosen, markOf, onChoose }: Props): Reac
               key={column}
               day={day}
               chosen={day === chosen}
+              isToday={day === today}
               dim={month !== undefined && day.slice(0, 7) !== month.slice(0, 7)}
               mark={markOf?.(day)}
               onPress={onChoose}

@@ -1,5 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, type RefObject, useLayoutEffect, useRef } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+} from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/theme";
 import { listDismissMode } from "./Keyboard";
@@ -30,6 +37,8 @@ const STAY_PUT = { disabled: true };
 // FlashList fills the screen two rows at a time otherwise, laying it out after each.
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
+const DRAW_AHEAD = 80;
+
 /** Draws only the rows in view, with the page gutter and a gap between them. */
 export function List<T>({
   items,
@@ -44,6 +53,8 @@ export function List<T>({
   ...props
 }: Props<T>): ReactElement {
   const paddingBottom = useBottomRoom(fab);
+  // The rows just out of sight are drawn once those in view are on the screen.
+  const drawDistance = useDeferredValue(DRAW_AHEAD, 0);
   const ownRef = useRef<FlashListRef<T>>(null);
   const list = listRef ?? ownRef;
   useLayoutEffect(() => {
@@ -61,7 +72,7 @@ export function List<T>({
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={listDismissMode}
-      drawDistance={80}
+      drawDistance={drawDistance}
       overrideProps={FIRST_DRAW}
       {...props}
     />

@@ -28,7 +28,7 @@ export type PlainTextProps = Spoken &
     | "selectable"
     | "allowFontScaling"
     | "maxFontSizeMultiplier"
-  >;
+  > & { readonly "aria-level"?: number };
 
 export interface TapTargetProps extends ViewProps {
   readonly onPress: () => void;

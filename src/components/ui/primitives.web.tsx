@@ -1,20 +1,31 @@
 // react-native-web's components each set up gesture, layout and hover handling, which these parts
-// never use. Its createElement gives the same styles and ARIA without that work.
-import type { CSSProperties, ReactElement } from "react";
+// never use. Plain elements with its style sheet look the same, for far less work.
+import { createElement, type CSSProperties, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import createElement from "react-native-web/dist/exports/createElement";
 import type { PlainTextProps, TapTargetProps, ViewProps } from "./primitives";
 
+// In a browser, StyleSheet is also the function that turns styles into classes.
+const resolve = StyleSheet as unknown as (styles: unknown[]) => [string, CSSProperties | null];
+
 /** The browser has no use for these, and would take them for attributes. */
-const PHONE_ONLY = {
-  accessible: undefined,
-  accessibilityLanguage: undefined,
-  allowFontScaling: undefined,
-  maxFontSizeMultiplier: undefined,
-};
+const PHONE_ONLY = new Set([
+  "accessible",
+  "accessibilityLanguage",
+  "allowFontScaling",
+  "maxFontSizeMultiplier",
+]);
+
+function element(tag: string, styles: unknown[], props: Record<string, unknown>): ReactElement {
+  const [className, style] = resolve(styles);
+  const attributes: Record<string, unknown> = { className, style };
+  for (const name in props) {
+    if (!PHONE_ONLY.has(name)) attributes[name === "testID" ? "data-testid" : name] = props[name];
+  }
+  return createElement(tag, attributes);
+}
 
 export function View({ style, ...props }: ViewProps): ReactElement {
-  return createElement("div", { ...props, accessible: undefined, style: [styles.view$raw, style] });
+  return element("div", [styles.view$raw, style], props);
 }
 
 export function PlainText({
@@ -25,25 +36,24 @@ export function PlainText({
 }: PlainTextProps): ReactElement {
   const clamp =
     numberOfLines === 1 ? styles.oneLine : [styles.lines, { WebkitLineClamp: numberOfLines }];
-  return createElement("div", {
-    ...props,
-    ...PHONE_ONLY,
-    style: [styles.text$raw, numberOfLines && clamp, selectable && styles.selectable, style],
-  });
+  return element(
+    props["aria-level"] ? `h${props["aria-level"]}` : "div",
+    [styles.text$raw, numberOfLines ? clamp : null, selectable && styles.selectable, style],
+    props
+  );
 }
 
 /** The page's own style sheet dims it while it is pressed. */
 export function TapTarget({ style, onPress, ...props }: TapTargetProps): ReactElement {
-  return createElement("button", {
+  return element("button", [styles.view$raw, styles.target, style], {
     ...props,
-    ...PHONE_ONLY,
+    type: "button",
     onClick: onPress,
-    style: [styles.view$raw, styles.target, style],
   });
 }
 
 export function Photo({ uri }: { readonly uri: string }): ReactElement {
-  return createElement("img", { testID: "photo", src: uri, alt: "", style: styles.photo });
+  return element("img", [styles.photo], { testID: "photo", src: uri, alt: "" });
 }
 
 const RESET = { margin: 0, padding: 0, border: "0 solid", position: "relative" } as const;
