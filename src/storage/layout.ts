@@ -5,7 +5,9 @@ import {
   DOCUMENTS,
   type DocumentName,
   type Manifest,
+  MANIFEST_KEY,
   perDocument,
+  readManifest,
   UnreadableStorage,
 } from "./manifest";
 import type { Part, StoredRecord } from "./parts";
@@ -74,4 +76,15 @@ export async function readLayout(
   if (old.length > 0) await preview?.show(storedIn(soFar()));
   while (old.length > 0) await Promise.all(old.splice(0, OLD_PARTS_AT_ONCE).map(readPart));
   return soFar();
+}
+
+/** The settings outlive damage to the records, unless they or the manifest are damaged too. */
+export async function salvageSettings(store: KeyValueStore): Promise<Settings | null> {
+  try {
+    const { settings } = readManifest((await store.getItem(MANIFEST_KEY)) ?? "").parts;
+    const parts = { ...perDocument(() => []), settings };
+    return storedIn(await readLayout(store, { parts, lastDays: {} })).settings;
+  } catch {
+    return null;
+  }
 }

@@ -1,10 +1,11 @@
 import { clearExports } from "@/device/exportFiles";
+import { keyValue } from "@/device/keyValue";
 import { claimSoleAccess } from "@/device/soleAccess";
 import { HOME_REACH_DAYS } from "@/lib/attendance/overview";
 import type { Dataset, Settings } from "@/lib/records/model";
 import { createRecords } from "@/lib/records/records";
 import { dayOf, plusDays } from "@/lib/time/days";
-import type { Stored } from "@/storage/layout";
+import { salvageSettings, type Stored } from "@/storage/layout";
 import { UnreadableStorage } from "@/storage/manifest";
 import type { CommitOptions } from "./commit";
 import { sweepPhotos } from "./photoSweep";
@@ -26,7 +27,7 @@ async function showRecent({ data, settings }: Stored): Promise<void> {
 }
 
 async function showProblem(status: "otherTab" | "damaged" | "newer"): Promise<void> {
-  await applySettings(settingsStore.getState().settings);
+  await applySettings((await salvageSettings(keyValue)) ?? settingsStore.getState().settings);
   recordsStore.setState({ status });
 }
 

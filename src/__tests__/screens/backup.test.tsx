@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
 import { readPhoto, writePhoto } from "@/device/photoStore";
+import { settingsStore } from "@/store/settings";
 import { launch, screen, storedData, tap, type } from "../support/app";
 import { backupOf, fixture, jpeg, jsonOf, zipOf } from "../support/backups";
 import { aPerson, aShift, anAssignment } from "../support/builders";
@@ -8,6 +9,9 @@ import { disk } from "../support/phoneFiles";
 import { phoneStorage } from "../support/phoneStorage";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock")
+);
 
 const staff = [aPerson("Mai", { photoFile: "a.jpg" }), aPerson("Đức", { photoFile: "b.jpg" })];
 
@@ -123,4 +127,20 @@ test("damaged storage offers Restore, which brings the app back", async () => {
   await tap("Replace");
   expect((await storedData()).staff).toHaveLength(4);
   expect(screen.getByText("Fire drill")).toBeOnTheScreen();
+});
+
+test("a restore over damaged records keeps the phone's install id and analytics choice", async () => {
+  const own = { installId: "this-phone", analyticsOptIn: true };
+  await launch({ data: { staff }, settings: own });
+  phoneStorage.disk.set("staff", "[{");
+  screen.unmount();
+  settingsStore.setState(settingsStore.getInitialState());
+  await launch();
+  await restoreFrom(good);
+  await tap("Replace");
+  expect(
+    JSON.parse(
+      phoneStorage.disk.get(JSON.parse(phoneStorage.disk.get("manifest")).parts.settings[0])
+    )
+  ).toMatchObject([own]);
 });

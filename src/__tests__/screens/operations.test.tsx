@@ -1,5 +1,7 @@
 import { Share } from "react-native";
-import { launch, screen, storedData, tap, type } from "../support/app";
+import { launch, relaunch, screen, storedData, tap, type } from "../support/app";
+import { aPerson } from "../support/builders";
+import { phoneStorage } from "../support/phoneStorage";
 
 const shows = text => expect(screen.getByText(text)).toBeOnTheScreen();
 
@@ -66,4 +68,66 @@ test("an announcement is shared as plain text", async () => {
   await tap("Save");
   await tap("Share");
   expect(share).toHaveBeenCalledWith({ message: "[URGENT] A & B <dock>\nAsk O'Brien" });
+});
+
+async function startCheck() {
+  await launch({ url: "/check/new" });
+  await type("Zone", "Aisle 1");
+  await addItems("Expected", ["10", "10"]);
+}
+
+test("a count that cannot be saved says so, and its badge goes back to what is stored", async () => {
+  await startCheck();
+  await type("Actual quantity of A", "7");
+  phoneStorage.failFrom(0);
+  await type("Actual quantity of A", "12");
+  shows("Not saved. Enter it again.");
+  shows("Short (−3)");
+  expect(screen.queryByText("Over (+2)")).toBeNull();
+  expect((await storedData()).checkItems[0].actualQty).toBe(7);
+});
+
+test("closing with an item uncounted asks first", async () => {
+  await startCheck();
+  await type("Actual quantity of A", "10");
+  await tap("Close check");
+  shows("Close with 1 item uncounted?");
+  await tap("Keep counting");
+  expect((await storedData()).checks[0].status).toBe("Open");
+  await tap("Close check");
+  await tap("Close anyway");
+  expect((await storedData()).checks[0].status).toBe("Closed");
+  expect(screen.queryByLabelText("Actual quantity of A")).toBeNull();
+});
+
+test("a supplier's reference cannot be used twice", async () => {
+  await launch({ url: "/receipt/new" });
+  for (const isSecond of [false, true]) {
+    if (isSecond) await relaunch({ url: "/receipt/new" });
+    await type("Supplier name", "Acme");
+    await type("Reference number", "R-1");
+    await tap("Save");
+  }
+  shows("This supplier already has a receipt with this reference.");
+  expect((await storedData()).receipts).toHaveLength(1);
+});
+
+test("an order goes to an active person, and Home's card lists it only if it is pressing", async () => {
+  const staff = [aPerson("Mai"), aPerson("Leaver", { active: false })];
+  await launch({ data: { staff }, url: "/packing/new" });
+  await type("Order number", "P-1");
+  await tap("Urgent");
+  await tap(/^Assignee/);
+  expect(screen.queryByText("Leaver")).toBeNull();
+  await tap(/Mai/);
+  await addItems("Required", ["4"]);
+  await relaunch({ url: "/packing/new" });
+  await type("Order number", "P-2");
+  await addItems("Required", ["4"]);
+  expect((await storedData()).packingOrders[0].assigneeStaffId).toBe(staff[0].id);
+
+  await relaunch();
+  await tap(/Urgent and High orders/);
+  shows("P-1");
+  expect(screen.queryByText("P-2")).toBeNull();
 });
