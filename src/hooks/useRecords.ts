@@ -1,7 +1,31 @@
 import { NavigationContext } from "expo-router/react-navigation";
-import { use, useCallback, useSyncExternalStore } from "react";
+import { type ContextType, use, useSyncExternalStore } from "react";
+import { oncePerObject } from "@/lib/once";
 import type { Records } from "@/lib/records/records";
 import { currentRecords, recordsStore } from "@/store/records";
+
+type Navigation = NonNullable<ContextType<typeof NavigationContext>>;
+type Subscribe = (notify: () => void) => () => void;
+
+/** Asking whether a screen is in front is slow, so it is asked once for all of its readers. */
+const whileFocused = oncePerObject((navigation: Navigation): Subscribe => {
+  const readers = new Set<() => void>();
+  const notifyAll = (): void => readers.forEach(notify => notify());
+  let stops: (() => void)[] = [];
+  return notify => {
+    if (readers.size === 0) {
+      stops = [
+        recordsStore.subscribe(() => navigation.isFocused() && notifyAll()),
+        navigation.addListener("focus", notifyAll),
+      ];
+    }
+    readers.add(notify);
+    return () => {
+      readers.delete(notify);
+      if (readers.size === 0) stops.forEach(stop => stop());
+    };
+  };
+});
 
 /**
  * The records, or one part of them. `select` must return something that keeps its identity until
@@ -12,19 +36,7 @@ export function useRecords(): Records;
 export function useRecords<T>(select: (records: Records) => T): T;
 export function useRecords(select?: (records: Records) => unknown): unknown {
   const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const stopRecords = recordsStore.subscribe(() => {
-        if (navigation?.isFocused() ?? true) notify();
-      });
-      const stopFocus = navigation?.addListener("focus", notify);
-      return () => {
-        stopRecords();
-        stopFocus?.();
-      };
-    },
-    [navigation]
-  );
+  const subscribe = navigation ? whileFocused(navigation) : recordsStore.subscribe;
   return useSyncExternalStore(subscribe, () =>
     select ? select(currentRecords()) : currentRecords()
   );

@@ -1,5 +1,6 @@
 import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
+import { oncePerObject } from "@/lib/once";
 import { palettes, type Theme } from "@/theme";
 
 export const ThemeContext = createContext<Theme>({
@@ -16,12 +17,7 @@ export function useTheme(): Theme {
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
   build: (theme: Theme) => T
 ): () => T {
-  const sheets = new WeakMap<Theme, T>();
-  const sheetFor = (theme: Theme): T => {
-    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
-    sheets.set(theme, sheet);
-    return sheet;
-  };
+  const sheetFor = oncePerObject((theme: Theme) => StyleSheet.create(build(theme)));
   return function useStyles() {
     "use no memo";
     return sheetFor(useTheme());

@@ -1,3 +1,4 @@
+import { oncePerObject } from "@/lib/once";
 import { type Change, idsOf } from "@/lib/records/change";
 import { type Dataset, perCollection } from "@/lib/records/model";
 import type { Records } from "@/lib/records/records";
@@ -10,34 +11,29 @@ interface Flagged {
 }
 
 // A table's handle lasts until the table changes, so a tap on a mark scans no history.
-const found = new WeakMap<object, string[]>();
-
-function sampleIds(records: Records, name: (typeof COUNTED)[number]): string[] {
-  const table: Pick<Table<Flagged>, "all"> = records[name];
-  const ids = found.get(table) ?? idsOf(table.all().filter(record => record.isSample));
-  found.set(table, ids);
-  return ids;
-}
+const sampleIds = oncePerObject((table: Pick<Table<Flagged>, "all">): string[] =>
+  idsOf(table.all().filter(record => record.isSample))
+);
 
 export function hasSamples(records: Records): boolean {
-  return COUNTED.some(name => sampleIds(records, name).length > 0);
+  return COUNTED.some(name => sampleIds(records[name]).length > 0);
 }
 
 export function countSamples(records: Records): SampleCounts {
-  const counts = COUNTED.map(name => [name, sampleIds(records, name).length]);
+  const counts = COUNTED.map(name => [name, sampleIds(records[name]).length]);
   return Object.fromEntries(counts) as SampleCounts;
 }
 
 /** Every flagged record, with the assignments, lines and items that follow it. */
 export function removeSamples(records: Records): Change {
   const { assignments, receiptLines, checkItems, packingItems } = records;
-  const flagged = COUNTED.map(name => [name, sampleIds(records, name)] as const);
+  const flagged = COUNTED.map(name => [name, sampleIds(records[name])] as const);
   const under = (
     parent: (typeof COUNTED)[number],
     childrenOf: (id: string) => readonly { readonly id: string }[]
   ): string[] => {
     const ids: string[] = [];
-    for (const id of sampleIds(records, parent))
+    for (const id of sampleIds(records[parent]))
       for (const child of childrenOf(id)) ids.push(child.id);
     return ids;
   };

@@ -1,4 +1,5 @@
 import Fuse from "fuse.js";
+import { oncePerObject } from "@/lib/once";
 import type { Role, Staff } from "@/lib/records/model";
 import { asciiDigits } from "@/lib/text/digits";
 import { phoneDigits } from "./phone";
@@ -25,13 +26,7 @@ function fold(text: string): string {
     .trim();
 }
 
-const foldedNames = new WeakMap<Staff, string>();
-
-function foldedName(person: Staff): string {
-  const name = foldedNames.get(person) ?? fold(person.name);
-  foldedNames.set(person, name);
-  return name;
-}
+const foldedName = oncePerObject((person: Staff): string => fold(person.name));
 
 const PHONE_QUERY = /^[\d\s()+.-]*\d[\d\s()+.-]*$/;
 

@@ -1,3 +1,4 @@
+import { oncePerObject } from "@/lib/once";
 import { type ClockTime, MINUTES_A_DAY, minutesOf } from "./clockTime";
 import { type Day, dayNumber, dayOf, numberedDay, plusDays } from "./days";
 
@@ -17,9 +18,6 @@ export interface Span {
 
 export type Phase = "coming" | "running" | "ended";
 
-// Records never change in place, so what is worked out for one holds for as long as it lives.
-const spans = new WeakMap<ShiftTimes, Span>();
-
 export function wallMinute(moment: Date): WallMinute {
   return dayNumber(dayOf(moment)) * MINUTES_A_DAY + moment.getHours() * 60 + moment.getMinutes();
 }
@@ -37,15 +35,12 @@ export function isNight(times: ShiftTimes): boolean {
   return (isOvernight(times) && times.end !== "00:00") || times.start < "04:00";
 }
 
-export function spanOf(times: ShiftTimes): Span {
-  let span = spans.get(times);
-  if (!span) {
-    const midnight = dayNumber(times.date) * MINUTES_A_DAY;
-    const to = midnight + minutesOf(times.end) + (isOvernight(times) ? MINUTES_A_DAY : 0);
-    spans.set(times, (span = { from: midnight + minutesOf(times.start), to }));
-  }
-  return span;
-}
+// Records never change in place, so what is worked out for one holds for as long as it lives.
+export const spanOf = oncePerObject((times: ShiftTimes): Span => {
+  const midnight = dayNumber(times.date) * MINUTES_A_DAY;
+  const to = midnight + minutesOf(times.end) + (isOvernight(times) ? MINUTES_A_DAY : 0);
+  return { from: midnight + minutesOf(times.start), to };
+});
 
 /** Shifts that only touch do not overlap. */
 export function overlaps(a: ShiftTimes, b: ShiftTimes): boolean {
@@ -60,19 +55,13 @@ export function phaseOf(times: ShiftTimes, now: WallMinute): Phase {
   return now < to ? "running" : "ended";
 }
 
-const instants = new WeakMap<ShiftTimes, Span>();
-
 /** Real minutes since 1970 in the device's zone, which differ from the wall's on a clock change. */
-export function instantsOf(times: ShiftTimes): Span {
-  let span = instants.get(times);
-  if (!span) {
-    const endDay = isOvernight(times) ? plusDays(times.date, 1) : times.date;
-    const from = Date.parse(`${times.date}T${times.start}`) / 60_000;
-    const to = Date.parse(`${endDay}T${times.end}`) / 60_000;
-    instants.set(times, (span = { from, to: Math.max(from, to) }));
-  }
-  return span;
-}
+export const instantsOf = oncePerObject((times: ShiftTimes): Span => {
+  const endDay = isOvernight(times) ? plusDays(times.date, 1) : times.date;
+  const from = Date.parse(`${times.date}T${times.start}`) / 60_000;
+  const to = Date.parse(`${endDay}T${times.end}`) / 60_000;
+  return { from, to: Math.max(from, to) };
+});
 
 /** Elapsed time, with no breaks deducted. */
 export function minutesWorked(times: ShiftTimes): number {
