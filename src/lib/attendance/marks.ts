@@ -1,8 +1,8 @@
 import { type Change, type Gone, GONE, type RuleContext } from "@/lib/records/change";
 import type { Assignment, Attendance } from "@/lib/records/model";
 import type { Records } from "@/lib/records/records";
-import { allDuties, byStart, type Duty } from "@/lib/schedule/shifts";
-import { type DayRange, isWithin } from "@/lib/time/days";
+import { dutiesIn, type Duty } from "@/lib/schedule/shifts";
+import type { DayRange } from "@/lib/time/days";
 import { phaseOf, type WallMinute, wallMinute } from "@/lib/time/span";
 
 function markAll(
@@ -36,13 +36,9 @@ export interface TimeOff extends DayRange {
 
 /** The shifts that someone off sick will miss. One they were already confirmed at was worked. */
 export function dutiesMissed(records: Records, timeOff: TimeOff, now: WallMinute): Duty[] {
-  return allDuties(records, timeOff.staffId)
-    .filter(({ shift }) => isWithin(shift.date, timeOff))
-    .filter(
-      ({ assignment, shift }) =>
-        assignment.status !== "Confirmed" || phaseOf(shift, now) === "coming"
-    )
-    .sort((a, b) => byStart(a.shift, b.shift));
+  return dutiesIn(records, timeOff.staffId, timeOff).filter(
+    ({ assignment, shift }) => assignment.status !== "Confirmed" || phaseOf(shift, now) === "coming"
+  );
 }
 
 export function markAbsent(records: Records, timeOff: TimeOff, context: RuleContext): Change {

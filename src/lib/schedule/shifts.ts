@@ -36,9 +36,8 @@ export function crewOf(records: Records, shiftId: string): CrewMember[] {
   });
 }
 
-/** One person's shifts in a range, earliest first. */
-export function dutiesIn(records: Records, staffId: string, range: DayRange): Duty[] {
-  return shiftsIn(records, range).flatMap(shift => {
+function dutiesAmong(records: Records, staffId: string, shifts: readonly Shift[]): Duty[] {
+  return shifts.flatMap(shift => {
     const assignment = records.assignments
       .by("shiftId", shift.id)
       .find(one => one.staffId === staffId);
@@ -46,12 +45,15 @@ export function dutiesIn(records: Records, staffId: string, range: DayRange): Du
   });
 }
 
-/** One person's whole history and future, in no order. */
-export function allDuties(records: Records, staffId: string): Duty[] {
-  return records.assignments.by("staffId", staffId).flatMap(assignment => {
-    const shift = records.shifts.get(assignment.shiftId);
-    return shift ? [{ assignment, shift }] : [];
-  });
+/** One person's shifts in a range, earliest first. */
+export function dutiesIn(records: Records, staffId: string, range: DayRange): Duty[] {
+  return dutiesAmong(records, staffId, shiftsIn(records, range));
+}
+
+/** One person's shifts from a day on, earliest first. No earlier assignment is looked at. */
+export function dutiesFrom(records: Records, staffId: string, day: Day): Duty[] {
+  const shifts = records.shifts.all().filter(shift => shift.date >= day);
+  return dutiesAmong(records, staffId, shifts.sort(byStart));
 }
 
 export interface ReportableShifts {

@@ -3,7 +3,7 @@ import { type Change, type Gone, GONE, joinChanges, type RuleContext } from "@/l
 import type { Staff } from "@/lib/records/model";
 import type { Records } from "@/lib/records/records";
 import { removeAssignments } from "@/lib/schedule/assignments";
-import { allDuties, byStart, type Duty } from "@/lib/schedule/shifts";
+import { dutiesFrom, type Duty } from "@/lib/schedule/shifts";
 import { dayOfMinute, phaseOf, type WallMinute, wallMinute } from "@/lib/time/span";
 import { plusDays } from "@/lib/time/days";
 import { nameKey } from "./namesakes";
@@ -35,9 +35,9 @@ export function findDuplicate(records: Records, draft: StaffDraft): Staff | unde
 /** A person's shifts that have not ended, earliest first. */
 export function futureDuties(records: Records, staffId: string, now: WallMinute): Duty[] {
   const yesterday = plusDays(dayOfMinute(now), -1);
-  return allDuties(records, staffId)
-    .filter(({ shift }) => shift.date >= yesterday && phaseOf(shift, now) !== "ended")
-    .sort((a, b) => byStart(a.shift, b.shift));
+  return dutiesFrom(records, staffId, yesterday).filter(
+    ({ shift }) => phaseOf(shift, now) !== "ended"
+  );
 }
 
 export function unstartedDuties(records: Records, staffId: string, now: WallMinute): Duty[] {
