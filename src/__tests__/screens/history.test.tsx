@@ -31,18 +31,26 @@ function holdHistory() {
 
 beforeEach(() => launch({ data }));
 
-test("Home shows before the history is in, and a roll call waits for it", async () => {
+test("Home shows before the history is in, and so does today's roll call", async () => {
   const release = holdHistory();
   await relaunch();
   fireEvent.press(screen.getByTestId("current-shift"));
   await settle();
-  expect(screen.getByLabelText("Loading")).toBeTruthy();
-  expect(screen.queryByTestId("roll-call-row")).toBeNull();
+  expect(screen.getAllByTestId("roll-call-row")).toHaveLength(4);
 
-  await release();
   await tap("Confirm the rest");
+  await release();
+  expect(screen.getByLabelText("4 Confirmed")).toBeTruthy();
   const { assignments } = await storedData();
   expect(assignments.filter(one => one.status === "Confirmed")).toHaveLength(401 * 4);
+});
+
+test("an old shift's roll call waits for the history, and is never shown as empty", async () => {
+  const release = holdHistory();
+  await relaunch({ url: `/shift/${data.shifts[0].id}` });
+  expect(screen.getByLabelText("Loading")).toBeTruthy();
+  await release();
+  expect(screen.getAllByTestId("roll-call-row")).toHaveLength(4);
 });
 
 test("a report opened by a link never shows a part of the history", async () => {

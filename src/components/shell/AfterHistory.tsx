@@ -6,12 +6,19 @@ import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { useTranslation } from "@/hooks/useTranslation";
 import { recordsStore } from "@/store/records";
 
-/** Home is drawn from the recent weeks alone. Everything else waits here for the whole history. */
-export function AfterHistory({ children }: { readonly children: ReactNode }): ReactElement {
+interface Props {
+  /** The children read only the recent weeks, so they need not wait. */
+  readonly recent?: boolean;
+  readonly children: ReactNode;
+}
+
+/** A start reads the recent weeks first. Whatever may look further back waits here for the rest. */
+export function AfterHistory({ recent, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { activeTab } = useTheme();
-  if (useStore(recordsStore, state => state.status !== "recentOnly")) return <>{children}</>;
+  const waits = useStore(recordsStore, state => !recent && state.status === "recentOnly");
+  if (!waits) return <>{children}</>;
   return (
     <View style={styles.wait}>
       <ActivityIndicator size="large" color={activeTab} aria-label={t("common.loading")} />

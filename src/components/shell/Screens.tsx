@@ -7,6 +7,7 @@ import { AfterHistory } from "./AfterHistory";
 import { COVERED, PRESENTATION } from "./covered";
 
 const FORM_ROUTE = /\/(new|edit)$/;
+const WAIT_BY_THEMSELVES = ["(tabs)", "shift/[id]/index"];
 
 export function Screens(): ReactElement {
   const { scheme, canvas } = useTheme();
@@ -24,7 +25,11 @@ export function Screens(): ReactElement {
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: canvas } }}>
       <Stack
         screenLayout={({ route, children }) =>
-          route.name === "(tabs)" ? children : <AfterHistory>{children}</AfterHistory>
+          WAIT_BY_THEMSELVES.includes(route.name) ? (
+            children
+          ) : (
+            <AfterHistory>{children}</AfterHistory>
+          )
         }
         screenOptions={({ route, navigation }) => ({
           headerShown: false,

@@ -1,5 +1,6 @@
 import type { Assignment, Shift } from "@/lib/records/model";
 import type { Records } from "@/lib/records/records";
+import { ROSTER_REACH_DAYS } from "@/lib/schedule/roster";
 import { type Duty, realFirst, shiftsIn, shiftsOn } from "@/lib/schedule/shifts";
 import { type Day, plusDays, weekOf } from "@/lib/time/days";
 import { dayOfMinute, phaseOf, spanOf, type WallMinute } from "@/lib/time/span";
@@ -14,6 +15,11 @@ const LOOK_AHEAD_DAYS = 14;
 
 /** People arrive before the hour, while the last shift is still running. */
 const HANDOVER_MINUTES = 60;
+
+/** Whether a shift's roll call, with the days around it for its cautions, is within Home's reach. */
+export function isRecent(shift: Shift, today: Day): boolean {
+  return shift.date >= plusDays(today, ROSTER_REACH_DAYS - HOME_REACH_DAYS);
+}
 
 export interface Overview {
   /** The running shifts, last night's included, and the next one if none runs or it is about to. */

@@ -3,7 +3,7 @@ import { type DayRange, plusDays } from "@/lib/time/days";
 import { type Duty, shiftsIn } from "./shifts";
 
 /** Far enough each way to see a whole week, and a run of seven days, around any day. */
-const REACH_DAYS = 6;
+export const ROSTER_REACH_DAYS = 6;
 
 /** Everyone's duties around some days. Its cost does not grow with the years on record. */
 export interface Roster {
@@ -25,7 +25,7 @@ export function rosterAround(
     if (own) own.push(duty);
     else duties.set(duty.assignment.staffId, [duty]);
   };
-  const range = { from: plusDays(from, -REACH_DAYS), to: plusDays(to, REACH_DAYS) };
+  const range = { from: plusDays(from, -ROSTER_REACH_DAYS), to: plusDays(to, ROSTER_REACH_DAYS) };
   for (const shift of shiftsIn(records, range)) {
     if (shift.id === exceptShiftId) continue;
     for (const assignment of records.assignments.by("shiftId", shift.id))
