@@ -16,7 +16,7 @@ import type { OnProgress } from "@/storage/repository";
 import { sweepPhotos } from "./photoSweep";
 import { inTurn, repository } from "./queue";
 import { recordsStore, type Undoable } from "./records";
-import { openTables } from "./tables";
+import { giveWayToTap, openTables } from "./tables";
 import { showError, showToast, withdrawUndoToast } from "./toast";
 
 export interface CommitOptions {
@@ -58,6 +58,7 @@ export function commit<R extends Refusal = never>(
   rule: (records: Records, context: RuleContext) => Change | R,
   { undoLabel, writePhotos, onProgress, signal }: CommitOptions = {}
 ): Promise<Outcome<R>> {
+  giveWayToTap();
   return inTurn(async () => {
     const { records, undoable } = recordsStore.getState();
     const change = rule(records, { now: new Date(), newId });

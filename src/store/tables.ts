@@ -9,14 +9,23 @@ const PREPARE_AFTER_MS = 1500;
 /** Leaves most of each frame to the screen. */
 const PREPARE_EVERY_MS = 50;
 
+/** Long enough for a tap to be saved and drawn. */
+const GIVE_WAY_MS = 250;
+
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 function prepareIn(delay: number): void {
   clearTimeout(timer);
   timer = setTimeout(() => {
+    timer = undefined;
     const { records } = recordsStore.getState();
     if (Object.values(records).some(table => table.prepare())) prepareIn(PREPARE_EVERY_MS);
   }, delay);
+}
+
+/** Puts off the indexing that is left, so that it does not come between a tap and its result. */
+export function giveWayToTap(): void {
+  if (timer !== undefined) prepareIn(GIVE_WAY_MS);
 }
 
 /** Makes tables to publish. A long history is indexed apart from the drawing that needs it. */

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { useTheme } from "@/hooks/useTheme";
 import { type InterruptedForm, recoverForm } from "@/store/interruptedForm";
 import { dismissOverlays } from "@/store/overlays";
+import { giveWayToTap } from "@/store/tables";
 import { AfterHistory } from "./AfterHistory";
 import { COVERED, PRESENTATION } from "./covered";
 
@@ -15,6 +16,7 @@ export function Screens(): ReactElement {
   const pathname = usePathname();
   // A link or the browser's back button can change the screen under an open sheet.
   useEffect(() => dismissOverlays, [pathname]);
+  useEffect(giveWayToTap, [pathname]);
   useEffect(() => {
     const reopen = (form?: InterruptedForm): void => {
       if (form) router.navigate(form.draft.id ? `/staff/${form.draft.id}/edit` : "/staff/new");
