@@ -1,6 +1,5 @@
 import { createInstance, type TFunction } from "i18next";
 import { initReactI18next } from "react-i18next";
-import { once } from "@/lib/once";
 import type { Language } from "@/lib/records/model";
 import { en } from "./catalogues/en";
 import { CATALOGUE_LOADERS } from "./languages";
@@ -16,12 +15,21 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+const MOST_REMEMBERED = 2000;
+
 /** i18next works a text out afresh at every call, and a list asks for the same few in each row. */
 export function remembering(t: TFunction): TFunction {
   const translate = t as unknown as (key: string, values?: object) => string;
-  const plain = once((key: string) => translate(key));
-  return ((key: string, values?: object) =>
-    values ? translate(key, values) : plain(key)) as unknown as TFunction;
+  const texts = new Map<string, string>();
+  return ((key: string, values?: object) => {
+    const asked = values ? key + JSON.stringify(values) : key;
+    let text = texts.get(asked);
+    if (text === undefined) {
+      if (texts.size >= MOST_REMEMBERED) texts.clear();
+      texts.set(asked, (text = translate(key, values)));
+    }
+    return text;
+  }) as unknown as TFunction;
 }
 
 /** Loads a language without switching the app to it. */

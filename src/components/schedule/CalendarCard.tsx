@@ -12,8 +12,7 @@ import { useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useFormat } from "@/hooks/useSettings";
 import { useTranslation } from "@/hooks/useTranslation";
-import { once } from "@/lib/once";
-import { shiftsIn } from "@/lib/schedule/shifts";
+import { countShifts } from "@/lib/schedule/shifts";
 import { calendarWeeks, type Day, daysIn, isWithin, monthOf, weekOf } from "@/lib/time/days";
 
 interface Props {
@@ -61,19 +60,15 @@ export function CalendarCard({
   const range = isMonth ? monthOf(date) : weekOf(date);
   const thisYear = range.to.slice(0, 4) === today.slice(0, 4);
 
-  // A month has thirty days and only a few different counts to put into words.
-  const spokenCount = once((count: number) =>
-    count > 0 ? t("schedule.shifts", { count }) : t("schedule.noShifts")
-  );
-
   function markOf(day: Day): DayMark {
     const shifts = records.shifts.by("date", day);
     const unstaffed = shifts.some(
       shift => records.assignments.by("shiftId", shift.id).length === 0
     );
+    const count = shifts.length;
     return {
-      spoken: spokenCount(shifts.length),
-      content: <ShiftCount count={shifts.length} unstaffed={unstaffed} />,
+      spoken: count > 0 ? t("schedule.shifts", { count }) : t("schedule.noShifts"),
+      content: <ShiftCount count={count} unstaffed={unstaffed} />,
     };
   }
 
@@ -83,7 +78,7 @@ export function CalendarCard({
         title={
           isMonth ? format.day(date, "month") : format.range(range, thisYear ? "dayMonth" : "date")
         }
-        detail={t("schedule.shifts", { count: shiftsIn(records, range).length })}
+        detail={t("schedule.shifts", { count: countShifts(records, range) })}
         previousLabel={t(isMonth ? "common.previousMonth" : "schedule.previousWeek")}
         nextLabel={t(isMonth ? "common.nextMonth" : "schedule.nextWeek")}
         onStep={onStep}

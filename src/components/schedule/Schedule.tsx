@@ -11,7 +11,7 @@ import { Swipe } from "@/components/ui/Swipe";
 import { useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useRecords";
 import { useTranslation } from "@/hooks/useTranslation";
-import { shiftsIn } from "@/lib/schedule/shifts";
+import { countShifts } from "@/lib/schedule/shifts";
 import { type Day, monthOf, plusDays, plusMonths, weekOf } from "@/lib/time/days";
 import { Agenda } from "./Agenda";
 import { CalendarCard } from "./CalendarCard";
@@ -36,7 +36,7 @@ export function Schedule({ date, view, onChange }: Props): ReactElement {
   const week = weekOf(date);
   const isMonth = view === "month";
   const oneDay = isMonth || (view === "week" && narrowedTo === date);
-  const isEmpty = useRecords(records => shiftsIn(records, week).length === 0);
+  const isEmpty = useRecords(records => countShifts(records, week) === 0);
   const goTo = (day: Day): void => onChange({ date: day });
 
   function step(by: -1 | 1): void {

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { showMenu } from "@/components/ui/menu";
 import { i18n } from "@/i18n/setup";
-import { shiftsIn } from "@/lib/schedule/shifts";
+import { countShifts } from "@/lib/schedule/shifts";
 import { type Day, type DayRange, plusDays } from "@/lib/time/days";
 import { undo } from "@/store/commit";
 import { recordsStore } from "@/store/records";
@@ -19,7 +19,7 @@ interface Options {
 export function showWeekMenu({ week, shown, goTo }: Options): Promise<void> {
   const { t } = i18n;
   const { records, undoable } = recordsStore.getState();
-  const hasShifts = shiftsIn(records, week).length > 0;
+  const hasShifts = countShifts(records, week) > 0;
   const nextMonday = plusDays(week.from, 7);
   return showMenu({ title: settingsStore.getState().format.range(week) }, [
     undoable && {

@@ -2,7 +2,7 @@ import { overviewAt } from "@/lib/attendance/overview";
 import { tally } from "@/lib/attendance/tally";
 import type { Assignment, Shift } from "@/lib/records/model";
 import type { Records } from "@/lib/records/records";
-import { realFirst, shiftsIn } from "@/lib/schedule/shifts";
+import { countShifts, realFirst, shiftsIn } from "@/lib/schedule/shifts";
 import { type Day, type DayRange, plusDays, weekOf } from "@/lib/time/days";
 import { phaseOf, type WallMinute } from "@/lib/time/span";
 
@@ -27,7 +27,7 @@ export function thingsToTry(records: Records, today: Day, now: WallMinute): Thin
   const isAllSamples = (range: DayRange): boolean =>
     realFirst(shiftsIn(records, range)).samples === "only";
   const copyInto = [0, 1, 2].find(
-    offset => isAllSamples(week(offset - 1)) && shiftsIn(records, week(offset)).length === 0
+    offset => isAllSamples(week(offset - 1)) && countShifts(records, week(offset)) === 0
   );
   return {
     rollCall: [...running, ...[...unmarked].reverse(), ...current].find(needsMarks),

@@ -5,7 +5,7 @@ import { groupInto } from "@/lib/records/table";
 import { type Day, type DayRange, daysBetween, plusDays, weekOf } from "@/lib/time/days";
 import { newAssignment, refusePlacement, usualCrew } from "./assignments";
 import { rosterAround } from "./roster";
-import { type Duty, shiftsIn } from "./shifts";
+import { countShifts, type Duty, shiftsIn } from "./shifts";
 import { type Caution, cautionsAmong, worked } from "./workload";
 
 export interface CopyRequest {
@@ -133,7 +133,7 @@ const LOOK_BACK_WEEKS = 8;
 export function lastPlannedWeek(records: Records, day: Day): DayRange | undefined {
   for (let back = 1; back <= LOOK_BACK_WEEKS; back += 1) {
     const week = weekOf(plusDays(day, -7 * back));
-    if (shiftsIn(records, week).length > 0) return week;
+    if (countShifts(records, week) > 0) return week;
   }
   return undefined;
 }

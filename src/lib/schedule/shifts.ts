@@ -29,6 +29,10 @@ export function shiftsIn(records: Pick<Records, "shifts">, range: DayRange): Shi
   return daysIn(range).flatMap(day => shiftsOn(records, day));
 }
 
+export function countShifts(records: Pick<Records, "shifts">, range: DayRange): number {
+  return daysIn(range).reduce((sum, day) => sum + records.shifts.by("date", day).length, 0);
+}
+
 export function crewOf(records: Records, shiftId: string): CrewMember[] {
   return records.assignments.by("shiftId", shiftId).flatMap(assignment => {
     const person = records.staff.get(assignment.staffId);
